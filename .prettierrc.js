@@ -1,0 +1,5 @@
+module.exports = {
+  bracketSameLine: true,
+  printWidth: 100,
+  singleQuote: true,
+};
