@@ -1,0 +1,13 @@
+from collections.abc import Callable
+from datetime import UTC, datetime
+
+Clock = Callable[[], datetime]
+"""Returns the current instant as an aware datetime."""
+
+
+def get_system_time() -> datetime:
+    return datetime.now(UTC)
+
+
+def format_instant(instant: datetime) -> str:
+    return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
