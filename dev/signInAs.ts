@@ -1,5 +1,7 @@
 import { createApiClient } from '@api/client';
+import type { SignInResponse } from '@api/types';
 import type { AppServices } from '@services/AppServices';
+import { createSessionStore } from '@store/sessionStore';
 import { DEMO_ACCOUNTS } from './demoAccounts';
 
 /**
@@ -13,9 +15,9 @@ export async function signInAs(
 ): Promise<void> {
   const demoAccount = DEMO_ACCOUNTS.find((account) => account.email === email);
   const apiClient = createApiClient(services.network, () => null);
-  const response = await apiClient.post<{ token: string }>('/dev/sessions', {
+  const response = await apiClient.post<SignInResponse>('/dev/sessions', {
     email,
     displayName: displayName ?? demoAccount?.displayName ?? 'Test user',
   });
-  await services.tokenStorage.setToken(response.data.token);
+  await createSessionStore(services).getState().startSession(response.data);
 }
