@@ -1,0 +1,6 @@
+import type { RecordType } from '@domain/records';
+
+export const queryKeys = {
+  records: (recordType: RecordType) => ['records', recordType] as const,
+  invitePreview: (code: string | null) => ['invitePreview', code] as const,
+};

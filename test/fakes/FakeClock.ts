@@ -1,0 +1,24 @@
+import type { Clock } from '@services/AppServices';
+
+export const DEFAULT_NOW = '2027-01-11T09:41:00+09:00';
+
+/** Stands still until a test moves it. */
+export class FakeClock implements Clock {
+  private now: number;
+
+  constructor(now: Date | string = DEFAULT_NOW) {
+    this.now = new Date(now).getTime();
+  }
+
+  getNow(): Date {
+    return new Date(this.now);
+  }
+
+  setNow(now: Date | string): void {
+    this.now = new Date(now).getTime();
+  }
+
+  advance(durationMs: number): void {
+    this.now += durationMs;
+  }
+}
