@@ -65,6 +65,7 @@ export class AccountStore implements RecordSource {
   /** Reads storage, unless an earlier call has. */
   load(): Promise<void> {
     return this.mutex.runExclusive(async () => {
+      this.assertOpen();
       if (this.isLoaded) {
         return;
       }
@@ -80,7 +81,7 @@ export class AccountStore implements RecordSource {
     });
   }
 
-  /** Resolves after the pending writes. Every later write rejects. */
+  /** Resolves after the pending writes. Every later load or write rejects. */
   close(): Promise<void> {
     return this.mutex.runExclusive(() => {
       this.isClosed = true;
@@ -212,9 +213,7 @@ export class AccountStore implements RecordSource {
   }
 
   private async write(writes: PreparedWrite[], updateView?: () => void): Promise<void> {
-    if (this.isClosed) {
-      throw new Error('The account store is closed.');
-    }
+    this.assertOpen();
     const entries = writes.flatMap((write) => Object.entries(write.entries));
     if (entries.length === 0) {
       return;
@@ -223,6 +222,12 @@ export class AccountStore implements RecordSource {
     writes.forEach((write) => write.commit());
     updateView?.();
     this.notifyListeners();
+  }
+
+  private assertOpen(): void {
+    if (this.isClosed) {
+      throw new Error('The account store is closed.');
+    }
   }
 
   private rebuildView(): void {

@@ -1,20 +1,14 @@
 import { act, waitFor } from '@testing-library/react-native';
+import { arrangeCouple, createSignedInServices } from '@test/arrangeCouple';
 import { buildCost, buildCycle, toCreateChange } from '@test/factories';
-import { createFakeServices } from '@test/fakes/createFakeServices';
-import { signInPhone } from '@test/fakes/signInPhone';
 import { renderAccountHook } from '@test/renderAccountHook';
-import { InMemoryServer } from '@test/server/InMemoryServer';
 import { useRecord, useRecords } from './useRecords';
 import { useSaveChanges } from './useSaveChanges';
 import { useIsUnsent, useSyncNow, useSyncStatus } from './useSyncStatus';
 
 async function arrangePhone() {
-  const server = new InMemoryServer();
-  const user = server.createUser();
-  server.writeRecords(user, [buildCycle({ id: 'cycle-1' }), buildCost({ id: 'cost-1' })]);
-  const services = createFakeServices({ server });
-  await signInPhone(services, server, user);
-  return { server, user, services };
+  const { server, patient } = arrangeCouple([buildCycle({ id: 'cycle-1' }), buildCost()]);
+  return { server, user: patient, services: await createSignedInServices(server, patient) };
 }
 
 test('the first render has the records', async () => {
