@@ -36,7 +36,9 @@ def configure_openapi(app: APIFlask) -> None:
     app.spec_processor(_complete_document)
 
 
-def _complete_document(document: JsonObject) -> JsonObject:
+def _complete_document(document: JsonObject | str) -> JsonObject:
+    if isinstance(document, str):
+        raise TypeError("The OpenAPI document must be generated as JSON, not YAML")
     for path_item in document["paths"].values():
         for operation in path_item.values():
             _add_common_errors(operation)
@@ -56,12 +58,11 @@ def _add_common_errors(operation: JsonObject) -> None:
     if any(parameter["in"] == "path" for parameter in operation["parameters"]):
         codes.append(ErrorCode.NOT_FOUND)
 
-    responses = operation["responses"]
-    for status, response in describe_errors(*codes).items():
-        if str(status) in responses:
-            responses[str(status)]["description"] += f", {response['description']}"
-        else:
-            responses[str(status)] = response
+    for status, common in describe_errors(*codes).items():
+        response = operation["responses"].setdefault(str(status), common)
+        if response is not common:
+            response["description"] += f", {common['description']}"
+            response["content"] = {**response["content"], **ERROR_CONTENT}
 
 
 def _flatten_component_names(document: JsonObject) -> JsonObject:

@@ -4,6 +4,8 @@ from pydantic import Field, StringConstraints
 
 from tomoni.schemas import Language, RequestSchema, ResponseSchema, Text
 
+DEFAULT_LANGUAGE: Language = "en"
+
 DisplayName = Annotated[Text, StringConstraints(strip_whitespace=True, min_length=1, max_length=40)]
 
 
@@ -22,6 +24,6 @@ class AccountUpdate(RequestSchema):
 
     # The defaults are never stored. Factories keep them out of OpenAPI, where they would mislead.
     display_name: DisplayName | None = Field(default_factory=lambda: None)
-    language: Language = Field(default_factory=lambda: "en")
+    language: Language = Field(default_factory=lambda: DEFAULT_LANGUAGE)
     notify_enabled: bool = Field(default_factory=bool)
     shows_medicine_names: bool = Field(default_factory=bool)

@@ -21,13 +21,14 @@ RecordTypeName = Annotated[
 
 
 def _create_read_schema(record_type: RecordType) -> type[BaseModel]:
+    server_fields: dict[str, Any] = {
+        "record_type": Literal[record_type.name],
+        "id": RecordId,
+        "updated_by": str | None,
+        "revision": int,
+    }
     return create_model(
-        record_type.model.__name__,
-        __base__=record_type.write_schema,
-        record_type=Literal[record_type.name],
-        id=RecordId,
-        updated_by=str | None,
-        revision=int,
+        record_type.model.__name__, __base__=record_type.write_schema, **server_fields
     )
 
 

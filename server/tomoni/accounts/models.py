@@ -1,0 +1,23 @@
+from datetime import datetime
+
+from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tomoni.database import CoupleId, Model, UserId, check_one_of
+from tomoni.schemas import Language
+
+
+class User(Model):
+    __tablename__ = "users"
+    __table_args__ = (UniqueConstraint("couple_id", "id"), check_one_of("language", Language))
+
+    id: Mapped[UserId] = mapped_column(primary_key=True)
+    email: Mapped[str] = mapped_column(unique=True)
+    display_name: Mapped[str | None]
+    couple_id: Mapped[CoupleId] = mapped_column(
+        ForeignKey("couples.id", deferrable=True, initially="DEFERRED")
+    )
+    language: Mapped[str]
+    notify_enabled: Mapped[bool] = mapped_column(default=True)
+    shows_medicine_names: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime]

@@ -1,0 +1,48 @@
+from apiflask import APIFlask
+
+from tomoni.accounts import routes as account_routes
+from tomoni.auth import routes as auth_routes
+from tomoni.clock import Clock
+from tomoni.config import Config
+from tomoni.couples import routes as couple_routes
+from tomoni.database import create_database_engine
+from tomoni.error_handlers import register_error_handlers
+from tomoni.events.sockets import SocketHub
+from tomoni.invites import join_page
+from tomoni.invites import routes as invite_routes
+from tomoni.mail import MailSender
+from tomoni.openapi import configure_openapi
+from tomoni.operations import commands, health
+from tomoni.records import routes as record_routes
+from tomoni.request_body import limit_request_bodies
+from tomoni.responses import register_response_hooks
+from tomoni.services import Services
+from tomoni.sync import routes as sync_routes
+
+BLUEPRINTS = (
+    auth_routes.blueprint,
+    account_routes.blueprint,
+    couple_routes.blueprint,
+    invite_routes.blueprint,
+    join_page.blueprint,
+    record_routes.blueprint,
+    sync_routes.blueprint,
+    health.blueprint,
+    commands.blueprint,
+)
+
+
+def create_app(config: Config, mail_sender: MailSender, clock: Clock) -> APIFlask:
+    app = APIFlask("tomoni", title="Tomoni API", version="1", spec_path=None, docs_path=None)
+    app.url_map.merge_slashes = False
+    services = Services(config, create_database_engine(config.database_url), mail_sender, clock)
+    app.extensions["services"] = services
+    app.extensions["socket_hub"] = SocketHub(app, services)
+
+    configure_openapi(app)
+    limit_request_bodies(app)
+    register_error_handlers(app)
+    register_response_hooks(app)
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    return app

@@ -1,0 +1,74 @@
+"""Who last wrote a record and when, which is all that conflict resolution reads."""
+
+from collections.abc import Collection
+from datetime import datetime
+from functools import lru_cache
+from typing import Any, NamedTuple
+
+from sqlalchemy import (
+    ARRAY,
+    CompoundSelect,
+    Connection,
+    Text,
+    any_,
+    bindparam,
+    literal,
+    null,
+    select,
+    union_all,
+)
+
+from tomoni.database import CoupleId, UserId
+from tomoni.records.models import Tombstone
+from tomoni.records.registry import RECORD_TYPES_BY_NAME, RecordKey, RecordType
+
+
+class Version(NamedTuple):
+    updated_at: datetime
+    updated_by: UserId | None
+
+    def supersedes(self, other: "Version") -> bool:
+        """Last write wins. In a tie only the same user may write again, so a replay succeeds."""
+        if self.updated_at == other.updated_at:
+            return self.updated_by != other.updated_by
+        return self.updated_at > other.updated_at
+
+
+class KnownRecords(NamedTuple):
+    """The state of some keys. A key that is in neither collection has never been written."""
+
+    versions: dict[RecordKey, Version]
+    deleted_keys: set[RecordKey]
+
+
+def load_known_records(
+    connection: Connection, couple_id: CoupleId, keys: Collection[RecordKey]
+) -> KnownRecords:
+    """Load the state of `keys`, of any types, in one query."""
+    statement = _build_query(frozenset(key.record_type for key in keys))
+    rows = connection.execute(statement, {"couple_id": couple_id, "ids": [key.id for key in keys]})
+    known = KnownRecords({}, set())
+    for type_name, record_id, updated_at, updated_by in rows:
+        key = RecordKey(RECORD_TYPES_BY_NAME[type_name], record_id)
+        if updated_at is None:
+            known.deleted_keys.add(key)
+        else:
+            known.versions[key] = Version(updated_at, updated_by)
+    return known
+
+
+@lru_cache(maxsize=256)
+def _build_query(record_types: frozenset[RecordType]) -> CompoundSelect[*tuple[Any, ...]]:
+    couple_id = bindparam("couple_id", type_=Tombstone.couple_id.type)
+    any_id = any_(bindparam("ids", type_=ARRAY(Text)))
+    records = [
+        select(literal(record_type.name), model.id, model.updated_at, model.updated_by).where(
+            model.couple_id == couple_id, model.id == any_id
+        )
+        for record_type in record_types
+        for model in [record_type.model]
+    ]
+    tombstones = select(Tombstone.record_type, Tombstone.id, null(), null()).where(
+        Tombstone.couple_id == couple_id, Tombstone.id == any_id
+    )
+    return union_all(*records, tombstones)

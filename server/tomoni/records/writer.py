@@ -1,0 +1,183 @@
+"""The rules of a write. docs/sync-protocol.md states them for clients."""
+
+import json
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+
+from pydantic.alias_generators import to_camel
+from sqlalchemy import Connection
+
+from tomoni.auth.caller import Caller
+from tomoni.errors import ApiError, ErrorCode
+from tomoni.records.active_cycle import close_active_cycle, is_cycle_activation
+from tomoni.records.counters import ensure_capacity, save_counters
+from tomoni.records.deleting import erase_records, insert_tombstones, load_descendants
+from tomoni.records.mutations import Deletion, Mutation, Upsert
+from tomoni.records.registry import RecordKey, RecordType
+from tomoni.records.rendering import render_record
+from tomoni.records.upserting import Row, upsert_rows
+from tomoni.records.versions import Version, load_known_records
+
+MAX_CLOCK_SKEW = timedelta(seconds=60)
+
+
+@dataclass(frozen=True)
+class MutationResult:
+    record_json: str = "null"
+    error: ApiError | None = None
+
+
+def write_mutations(
+    connection: Connection, caller: Caller, now: datetime, mutations: Sequence[Mutation]
+) -> list[MutationResult]:
+    """Apply `mutations` in order. The transaction must hold the lock of the caller's couple."""
+    if not mutations:
+        return []
+    initial_revision = caller.couple.revision
+    results = _Writer(connection, caller, now, mutations).apply_all()
+    if caller.couple.revision != initial_revision:
+        save_counters(connection, caller.couple)
+    return results
+
+
+def _iterate_involved_keys(mutations: Sequence[Mutation]) -> Iterator[RecordKey]:
+    for mutation in mutations:
+        yield mutation.key
+        if isinstance(mutation, Upsert):
+            for reference in mutation.key.record_type.references:
+                yield from mutation.get_target_keys(reference)
+
+
+class _Writer:
+    """Decides each mutation in memory, and buffers the accepted upserts.
+
+    The couple's lock keeps the state loaded at the start current. A mutation is refused before it
+    changes anything, so one failure needs no savepoint. The buffer is flushed, with one statement
+    for each record type, before any other query and at the end.
+    """
+
+    def __init__(
+        self, connection: Connection, caller: Caller, now: datetime, mutations: Sequence[Mutation]
+    ) -> None:
+        self._connection = connection
+        self._user_id, self._couple = caller
+        self._now = now
+        self._mutations = mutations
+        self._versions, self._deleted_keys = load_known_records(
+            connection, self._couple.id, set(_iterate_involved_keys(mutations))
+        )
+        self._buffered_rows: dict[RecordType, dict[str, Row]] = defaultdict(dict)
+        self._json_by_revision: dict[int, str] = {}
+
+    def apply_all(self) -> list[MutationResult]:
+        outcomes = [self._apply(mutation) for mutation in self._mutations]
+        self._flush()
+        return [
+            MutationResult(self._json_by_revision[outcome])
+            if isinstance(outcome, int)
+            else MutationResult(error=outcome)
+            for outcome in outcomes
+        ]
+
+    def _apply(self, mutation: Mutation) -> int | ApiError | None:
+        """Return an upsert's revision, `None` for a deletion, or the refusal."""
+        if mutation.updated_at > self._now + MAX_CLOCK_SKEW:
+            return ApiError.from_field(
+                "updatedAt", f"updatedAt is over {MAX_CLOCK_SKEW.seconds} s ahead of the server"
+            )
+        try:
+            if isinstance(mutation, Upsert):
+                return self._upsert(mutation)
+            self._delete(mutation)
+        except ApiError as error:
+            return error
+        return None
+
+    def _upsert(self, upsert: Upsert) -> int:
+        key = upsert.key
+        upsert.fields.validate_record_id(key.id)
+        if key in self._deleted_keys:
+            raise ApiError(ErrorCode.RECORD_DELETED)
+        references = self._resolve_references(upsert)
+        if key in self._versions:
+            self._ensure_not_stale(upsert, [self._versions[key]])
+        else:
+            ensure_capacity(self._couple, added_count=1)
+            self._couple.record_count += 1
+
+        if is_cycle_activation(upsert):
+            self._flush()
+            close_active_cycle(self._connection, self._couple, except_id=key.id)
+        if key.id in self._buffered_rows[key.record_type]:
+            self._flush()  # One statement cannot write a row twice.
+
+        revision = self._couple.allocate_revision()
+        self._versions[key] = Version(upsert.updated_at, self._user_id)
+        self._buffered_rows[key.record_type][key.id] = {
+            **upsert.fields.model_dump(mode="json"),
+            **references,
+            "couple_id": self._couple.id,
+            "id": key.id,
+            "revision": revision,
+            "updated_by": self._user_id,
+        }
+        return revision
+
+    def _resolve_references(self, upsert: Upsert) -> Row:
+        """Require the parent to exist, and return the links without their missing targets."""
+        links: Row = {}
+        for reference in upsert.key.record_type.references:
+            target_keys = upsert.get_target_keys(reference)
+            existing_ids = [key.id for key in target_keys if key in self._versions]
+            column_name = reference.column.name
+            if not reference.is_parent:
+                links[column_name] = (
+                    existing_ids if reference.is_list else next(iter(existing_ids), None)
+                )
+            elif self._deleted_keys.intersection(target_keys):
+                raise ApiError(ErrorCode.RECORD_DELETED)
+            elif target_keys and not existing_ids:
+                message = f"No {reference.target.name} has this id"
+                raise ApiError(
+                    ErrorCode.PARENT_NOT_FOUND, details={"fields": {to_camel(column_name): message}}
+                )
+        return links
+
+    def _delete(self, deletion: Deletion) -> None:
+        root = deletion.key
+        if root in self._deleted_keys:
+            return
+        if root not in self._versions:
+            # The record's creation may still be in flight, and must not succeed after this.
+            insert_tombstones(self._connection, self._couple, [root])
+            self._deleted_keys.add(root)
+            return
+
+        self._flush()
+        descendants = load_descendants(
+            self._connection, self._couple.id, root.record_type, [root.id]
+        )
+        versions = {root: self._versions[root], **descendants}
+        self._ensure_not_stale(deletion, list(versions.values()))
+        erase_records(self._connection, self._couple, root, versions.keys())
+        for key in versions:
+            self._versions.pop(key, None)
+            self._deleted_keys.add(key)
+
+    def _ensure_not_stale(self, mutation: Mutation, stored_versions: list[Version]) -> None:
+        new_version = Version(mutation.updated_at, self._user_id)
+        if any(version.supersedes(new_version) for version in stored_versions):
+            self._flush()
+            record_json = render_record(self._connection, self._couple.id, mutation.key)
+            raise ApiError(
+                ErrorCode.STALE_WRITE, details={"currentRecord": json.loads(record_json)}
+            )
+
+    def _flush(self) -> None:
+        for record_type, rows_by_id in self._buffered_rows.items():
+            if rows_by_id:
+                rows = list(rows_by_id.values())
+                self._json_by_revision |= upsert_rows(self._connection, record_type, rows)
+        self._buffered_rows.clear()
