@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { RadioGroup } from 'react-native-radio-buttons-group';
+import { createStylesHook } from '@theme/createStylesHook';
+import { radius, sizes, spacing } from '@theme/tokens';
+import { useTheme } from '@theme/useTheme';
+import { AppText } from './AppText';
+import { VStack } from './Stack';
+
+export interface Option<Value extends string> {
+  value: Value;
+  label: string;
+  detail?: string;
+}
+
+interface ChoiceGroupProps<Value extends string> {
+  accessibilityLabel: string;
+  options: readonly Option<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  /** `row` suits short labels, and wraps when they do not fit. */
+  layout?: 'row' | 'column';
+}
+
+export function ChoiceGroup<Value extends string>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+  layout = 'column',
+}: ChoiceGroupProps<Value>): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const radioButtons = options.map((option) => ({
+    id: option.value,
+    accessibilityLabel: option.label,
+    color: colors.primary,
+    borderColor: option.value === value ? colors.primary : colors.textTertiary,
+    size: 22,
+    containerStyle: styles.option,
+    onPress: () => onChange(option.value),
+    label: (
+      <VStack style={styles.label}>
+        <AppText>{option.label}</AppText>
+        {option.detail ? (
+          <AppText variant="caption" color="textTertiary">
+            {option.detail}
+          </AppText>
+        ) : null}
+      </VStack>
+    ),
+  }));
+  return (
+    <RadioGroup
+      accessibilityLabel={accessibilityLabel}
+      radioButtons={radioButtons}
+      selectedId={value ?? undefined}
+      layout={layout}
+      containerStyle={[styles.group, layout === 'row' && styles.wrappingGroup]}
+    />
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  group: {
+    alignItems: 'stretch',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  wrappingGroup: { flexWrap: 'wrap', columnGap: spacing.md },
+  option: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    flexGrow: 1,
+    gap: spacing.sm,
+    marginHorizontal: 0,
+    marginVertical: 0,
+    paddingVertical: spacing.sm,
+  },
+  label: { flexShrink: 1 },
+}));

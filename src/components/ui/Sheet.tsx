@@ -1,0 +1,95 @@
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Animated,
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnimatedProgress } from '@hooks/useAnimatedProgress';
+import { useHardwareBack } from '@hooks/useHardwareBack';
+import { createStylesHook } from '@theme/createStylesHook';
+import { durationsMs, radius, spacing } from '@theme/tokens';
+import { AppText } from './AppText';
+
+interface SheetProps extends PropsWithChildren {
+  isVisible: boolean;
+  title: string;
+  onClose: () => void;
+  /** Buttons that stay visible while `children` scroll. */
+  footer?: ReactNode;
+}
+
+/** A bottom sheet. It renders in a portal, so `children` do not see the screen's own contexts. */
+export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactNode {
+  return (
+    isVisible && (
+      <Portal>
+        <SheetPanel {...panelProps} />
+      </Portal>
+    )
+  );
+}
+
+function SheetPanel({ title, onClose, footer, children }: Omit<SheetProps, 'isVisible'>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const progress = useAnimatedProgress({
+    initialValue: 0,
+    target: 1,
+    durationMs: durationsMs.medium,
+  });
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [240, 0] });
+
+  useHardwareBack(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <View aria-modal style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
+      <Animated.View style={[styles.backdrop, { opacity: progress }]} />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={[styles.fill, { minHeight: insets.top + spacing.xxl }]}
+        />
+        <Animated.View
+          role="dialog"
+          aria-label={title}
+          style={[
+            styles.panel,
+            { paddingBottom: insets.bottom + spacing.lg, transform: [{ translateY }] },
+          ]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <AppText role="heading" variant="metric">
+              {title}
+            </AppText>
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  fill: { flex: 1 },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
+  panel: {
+    flexShrink: 1,
+    paddingTop: spacing.xl,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.background,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+}));

@@ -1,0 +1,14 @@
+import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { i18n } from '@i18n/i18n';
+import { useLanguage } from '@hooks/useLanguage';
+
+export function LanguageProvider({ children }: PropsWithChildren): ReactNode {
+  const language = useLanguage();
+
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+  }, [language]);
+
+  return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
+}

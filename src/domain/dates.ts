@@ -1,0 +1,40 @@
+import { TZDate } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+// A calendar date is a `YYYY-MM-DD` string and a time of day is `HH:mm`. Both sort as text.
+
+export const MIN_DATE = '1990-01-01';
+export const MAX_DATE = '2100-12-31';
+
+/** Returns local midnight. `new Date(date)` would return UTC midnight, which can be the day before. */
+export function parseDate(date: string): Date {
+  return parseISO(date);
+}
+
+export function toDateString(value: Date): string {
+  return lightFormat(value, 'yyyy-MM-dd');
+}
+
+export function toTimeString(value: Date): string {
+  return lightFormat(value, 'HH:mm');
+}
+
+export function getDateInZone(instant: Date, timeZone: string): string {
+  return toDateString(new TZDate(instant, timeZone));
+}
+
+export function getTimeInZone(instant: Date, timeZone: string): string {
+  return toTimeString(new TZDate(instant, timeZone));
+}
+
+export function addDaysToDate(date: string, dayCount: number): string {
+  return toDateString(addDays(parseDate(date), dayCount));
+}
+
+/** Negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return differenceInCalendarDays(parseDate(endDate), parseDate(startDate));
+}

@@ -1,0 +1,19 @@
+import { createInstance } from 'i18next';
+import { en } from './en';
+import { ja } from './ja';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.init({
+  resources: { en: { translation: en }, ja: { translation: ja } },
+  lng: 'en',
+  initAsync: false,
+  // React Native renders strings as text, so HTML escaping would show entities.
+  interpolation: { escapeValue: false },
+});

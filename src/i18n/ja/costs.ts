@@ -1,0 +1,4 @@
+import type { costs as english } from '../en/costs';
+import type { Translation } from '../Translation';
+
+export const costs: Translation<typeof english> = {};
