@@ -13,12 +13,19 @@ PreferencesContext.displayName = 'PreferencesContext';
 
 /** Renders `children` once the preferences are loaded, so the first frame has the right theme. */
 export function PreferencesProvider({ children }: PropsWithChildren): ReactNode {
-  const { storage } = useServices();
+  const { storage, crashReporter } = useServices();
   const [store, setStore] = useState<PreferencesStore | null>(null);
 
   useEffect(() => {
     void loadPreferencesStore(storage).then(setStore);
   }, [storage]);
+
+  useEffect(() => {
+    if (store) {
+      crashReporter.setEnabled(store.getState().isCrashReportingEnabled);
+      return store.subscribe((state) => crashReporter.setEnabled(state.isCrashReportingEnabled));
+    }
+  }, [crashReporter, store]);
 
   return store && <PreferencesContext value={store}>{children}</PreferencesContext>;
 }

@@ -14,6 +14,11 @@ export function parseDate(date: string): Date {
   return parseISO(date);
 }
 
+/** Returns `time` on a fixed date that has no daylight-saving change, for a time picker. */
+export function parseTime(time: string): Date {
+  return parseISO(`2020-01-08T${time}`);
+}
+
 export function toDateString(value: Date): string {
   return lightFormat(value, 'yyyy-MM-dd');
 }

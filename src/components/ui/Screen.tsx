@@ -43,6 +43,7 @@ export function Screen({
             children
           )}
         </View>
+        {(footer || isInTabs) && <View style={styles.divider} />}
         {footer && (
           <View style={[styles.footer, { paddingBottom: isInTabs ? 0 : bottomInset + spacing.md }]}>
             {footer}
@@ -69,12 +70,11 @@ const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   centered: { flexGrow: 1, justifyContent: 'center' },
+  divider: { height: 1, backgroundColor: colors.border },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderColor: colors.border,
     backgroundColor: colors.card,
   },
 }));

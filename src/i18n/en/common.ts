@@ -35,7 +35,8 @@ export const common = {
     "weekday": "EEE, MMM d",
     "long": "EEEE, MMMM d",
     "full": "MMM d, yyyy",
-    "month": "MMMM yyyy"
+    "month": "MMMM yyyy",
+"shortMonth": "MMM yyyy"
   },
   "sync": {
     "offline": "Offline. Changes stay on this phone.",

@@ -38,7 +38,8 @@ export const common: Translation<typeof english> = {
     "weekday": "M月d日（E）",
     "long": "M月d日（E）",
     "full": "yyyy年M月d日",
-    "month": "yyyy年M月"
+    "month": "yyyy年M月",
+"shortMonth": "yyyy年M月"
   },
   "sync": {
     "offline": "オフラインです。変更はこの端末に保存されます。",

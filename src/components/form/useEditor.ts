@@ -1,0 +1,92 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+import type { RecordChange, SyncRecord } from '@domain/records';
+import { useTrySaveChanges } from '@hooks/useTrySaveChanges';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { useRemoteChanges } from './useRemoteChanges';
+
+interface EditorOptions<Values, Output> {
+  schema: z.ZodType<Output, Values>;
+  /** The stored records as form values, or the defaults of a new record. */
+  values: Values;
+  /** The stored records that `values` come from; empty for a new record. */
+  records: readonly SyncRecord[];
+  /** Returns null to stay in the form, as when the user cancels a confirmation. */
+  buildChanges: (output: Output) => RecordChange[] | null | Promise<RecordChange[] | null>;
+  /** Input that the form's values do not hold yet, which leaving would also discard. */
+  hasPendingInput?: boolean;
+}
+
+export interface EditorState {
+  submitCount: number;
+  hasPartnerChange: boolean;
+  /** True from the start of a save until it fails or the screen closes. */
+  isSaving: boolean;
+  submit: () => void;
+  /** Saves `changes` without validating the form, as for a deletion. */
+  saveAndClose: (changes: RecordChange[]) => Promise<void>;
+}
+
+export interface Editor<Values extends FieldValues, Output> extends EditorState {
+  form: UseFormReturn<Values, unknown, Output>;
+}
+
+/** The behaviour of every record editor: validate, merge remote changes, save, close. */
+export function useEditor<Values extends FieldValues, Output>({
+  schema,
+  values,
+  records,
+  buildChanges,
+  hasPendingInput = false,
+}: EditorOptions<Values, Output>): Editor<Values, Output> {
+  const navigation = useNavigation();
+  const trySaveChanges = useTrySaveChanges();
+  const [initialValues] = useState(values);
+  const [phase, setPhase] = useState<'editing' | 'saving' | 'saved'>('editing');
+  const isSubmittingRef = useRef(false);
+  const form = useForm<Values, unknown, Output>({
+    resolver: zodResolver(schema),
+    values: initialValues,
+    shouldFocusError: false,
+  });
+  const { isDirty, submitCount } = form.formState;
+  const isSaving = phase !== 'editing';
+  const hasPartnerChange = useRemoteChanges(form, { values, records }, isSaving);
+
+  useDiscardConfirmation((isDirty || hasPendingInput) && phase !== 'saved');
+
+  // Closing waits for a render, in which the discard confirmation is switched off.
+  useEffect(() => {
+    if (phase === 'saved') {
+      navigation.goBack();
+    }
+  }, [navigation, phase]);
+
+  async function saveAndClose(changes: RecordChange[]): Promise<void> {
+    setPhase('saving');
+    setPhase((await trySaveChanges(changes)) ? 'saved' : 'editing');
+  }
+
+  async function saveOutput(output: Output): Promise<void> {
+    const changes = await buildChanges(output);
+    if (changes) {
+      await saveAndClose(changes);
+    }
+  }
+
+  function submit(): void {
+    // Without this guard, a double tap would create the record twice.
+    if (isSubmittingRef.current || isSaving) {
+      return;
+    }
+    isSubmittingRef.current = true;
+    void form
+      .handleSubmit(saveOutput)()
+      .finally(() => (isSubmittingRef.current = false));
+  }
+
+  return { form, submitCount, hasPartnerChange, isSaving, submit, saveAndClose };
+}

@@ -1,0 +1,27 @@
+import { getCycleDay } from '@domain/cycles';
+import type { Cycle } from '@domain/records';
+import { formatDate, joinDetails } from './format';
+import { i18n } from './i18n';
+
+/** The cycle's label, or a name made from its month. */
+export function getCycleTitle(cycle: Cycle): string {
+  return cycle.label ?? i18n.t('cycles.defaultTitle', { month: formatDate(cycle.startDate, 'shortMonth') });
+}
+
+/** The cycle's title and the cycle day of `date`, for an editor's subtitle. */
+export function getCycleDayText(cycle: Cycle, date: string): string {
+  const day = getCycleDay(cycle, date);
+  return joinDetails([getCycleTitle(cycle), day > 0 && i18n.t('cycles.day', { day })]);
+}
+
+export function getCycleOption(cycle: Cycle): { value: string; label: string; detail: string } {
+  return {
+    value: cycle.id,
+    label: getCycleTitle(cycle),
+    detail: joinDetails([
+      i18n.t(`cycles.steps.${cycle.step}`),
+      formatDate(cycle.startDate, 'full'),
+      cycle.status === 'active' && i18n.t('cycles.active'),
+    ]),
+  };
+}

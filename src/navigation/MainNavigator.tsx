@@ -1,0 +1,37 @@
+import { NavigationContainer } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ConfirmProvider } from '@context/ConfirmProvider';
+import { useNavigationTheme } from '@theme/useNavigationTheme';
+import { accountScreens } from './stacks/accountScreens';
+import { calendarScreens } from './stacks/calendarScreens';
+import { cycleScreens } from './stacks/cycleScreens';
+import { embryoScreens } from './stacks/embryoScreens';
+import { MainStack } from './stacks/MainStack';
+import { medicineScreens } from './stacks/medicineScreens';
+import { moneyScreens } from './stacks/moneyScreens';
+import { subscriptionScreens } from './stacks/subscriptionScreens';
+import { visitScreens } from './stacks/visitScreens';
+import { TabNavigator } from './TabNavigator';
+import { useInviteLinking } from './useInviteLinking';
+
+export function MainNavigator(): ReactNode {
+  const theme = useNavigationTheme();
+  const linking = useInviteLinking();
+  return (
+    <NavigationContainer theme={theme} linking={linking}>
+      <ConfirmProvider>
+        <MainStack.Navigator screenOptions={{ headerShown: false }}>
+          <MainStack.Screen name="Tabs" component={TabNavigator} />
+          {cycleScreens}
+          {visitScreens}
+          {embryoScreens}
+          {calendarScreens}
+          {medicineScreens}
+          {moneyScreens}
+          {accountScreens}
+          {subscriptionScreens}
+        </MainStack.Navigator>
+      </ConfirmProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,3 @@
+import { MainStack } from './MainStack';
+
+export const accountScreens = <MainStack.Group>{null}</MainStack.Group>;

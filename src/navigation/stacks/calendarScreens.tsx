@@ -1,0 +1,3 @@
+import { MainStack } from './MainStack';
+
+export const calendarScreens = <MainStack.Group>{null}</MainStack.Group>;

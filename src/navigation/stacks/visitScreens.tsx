@@ -1,0 +1,3 @@
+import { MainStack } from './MainStack';
+
+export const visitScreens = <MainStack.Group>{null}</MainStack.Group>;

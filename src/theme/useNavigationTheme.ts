@@ -1,0 +1,9 @@
+import type { Theme as NavigationTheme } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { createNavigationTheme } from './libraryThemes';
+import { useTheme } from './useTheme';
+
+export function useNavigationTheme(): NavigationTheme {
+  const theme = useTheme();
+  return useMemo(() => createNavigationTheme(theme), [theme]);
+}
