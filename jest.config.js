@@ -2,6 +2,7 @@ const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
+  '@formatjs',
   'lucide-react-native',
   'nanoid',
   'standard-navigation',

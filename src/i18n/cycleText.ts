@@ -1,4 +1,4 @@
-import { getCycleDay } from '@domain/cycles';
+import { CYCLE_OUTCOMES, getCycleDay, type CycleOutcome, type CycleStep } from '@domain/cycles';
 import type { Cycle } from '@domain/records';
 import { formatDate, joinDetails } from './format';
 import { i18n } from './i18n';
@@ -24,4 +24,10 @@ export function getCycleOption(cycle: Cycle): { value: string; label: string; de
       cycle.status === 'active' && i18n.t('cycles.active'),
     ]),
   };
+}
+
+export function getOutcomeOptions(step: CycleStep): { value: CycleOutcome; label: string }[] {
+  return CYCLE_OUTCOMES.filter((outcome) => step === 'ivf' || outcome !== 'freeze_all').map(
+    (value) => ({ value, label: i18n.t(`cycles.outcomes.${value}`) }),
+  );
 }

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ConfirmProvider } from '@context/ConfirmProvider';
 import { useNavigationTheme } from '@theme/useNavigationTheme';
+import { navigationRef } from './navigationRef';
 import { accountScreens } from './stacks/accountScreens';
 import { calendarScreens } from './stacks/calendarScreens';
 import { cycleScreens } from './stacks/cycleScreens';
@@ -18,7 +19,7 @@ export function MainNavigator(): ReactNode {
   const theme = useNavigationTheme();
   const linking = useInviteLinking();
   return (
-    <NavigationContainer theme={theme} linking={linking}>
+    <NavigationContainer ref={navigationRef} theme={theme} linking={linking}>
       <ConfirmProvider>
         <MainStack.Navigator screenOptions={{ headerShown: false }}>
           <MainStack.Screen name="Tabs" component={TabNavigator} />

@@ -8,14 +8,16 @@ import { useTrySaveChanges } from '@hooks/useTrySaveChanges';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useRemoteChanges } from './useRemoteChanges';
 
+/** Returns null to stay in the form, as when the user cancels a confirmation. */
+type ChangeBuilder<Output> = (output: Output) => RecordChange[] | null | Promise<RecordChange[] | null>;
+
 interface EditorOptions<Values, Output> {
   schema: z.ZodType<Output, Values>;
   /** The stored records as form values, or the defaults of a new record. */
   values: Values;
   /** The stored records that `values` come from; empty for a new record. */
   records: readonly SyncRecord[];
-  /** Returns null to stay in the form, as when the user cancels a confirmation. */
-  buildChanges: (output: Output) => RecordChange[] | null | Promise<RecordChange[] | null>;
+  buildChanges: ChangeBuilder<Output>;
   /** Input that the form's values do not hold yet, which leaving would also discard. */
   hasPendingInput?: boolean;
 }
@@ -32,6 +34,8 @@ export interface EditorState {
 
 export interface Editor<Values extends FieldValues, Output> extends EditorState {
   form: UseFormReturn<Values, unknown, Output>;
+  /** Like `submit`, for an action that saves the form together with other changes. */
+  submitWith: (buildChanges: ChangeBuilder<Output>) => void;
 }
 
 /** The behaviour of every record editor: validate, merge remote changes, save, close. */
@@ -70,23 +74,23 @@ export function useEditor<Values extends FieldValues, Output>({
     setPhase((await trySaveChanges(changes)) ? 'saved' : 'editing');
   }
 
-  async function saveOutput(output: Output): Promise<void> {
-    const changes = await buildChanges(output);
-    if (changes) {
-      await saveAndClose(changes);
-    }
-  }
-
-  function submit(): void {
+  function submitWith(getChanges: ChangeBuilder<Output>): void {
     // Without this guard, a double tap would create the record twice.
     if (isSubmittingRef.current || isSaving) {
       return;
     }
     isSubmittingRef.current = true;
     void form
-      .handleSubmit(saveOutput)()
+      .handleSubmit(async (output) => {
+    const changes = await getChanges(output);
+    if (changes) {
+      await saveAndClose(changes);
+    }
+  })()
       .finally(() => (isSubmittingRef.current = false));
   }
 
-  return { form, submitCount, hasPartnerChange, isSaving, submit, saveAndClose };
+  const submit = (): void => submitWith(buildChanges);
+
+  return { form, submitCount, hasPartnerChange, isSaving, submit, submitWith, saveAndClose };
 }

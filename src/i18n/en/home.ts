@@ -9,7 +9,7 @@ export const home = {
   "cycleDay": "Cycle day",
   "daysToStart": "Days to go",
   "cycleCosts": "This cycle’s costs",
-  "addCost": "Add a cost",
+  "cyclesDetail": "Start new, switch or look back",
   "empty": {
     "title": "Begin with this cycle",
     "nextTitle": "Whenever you’re ready",

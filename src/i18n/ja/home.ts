@@ -12,7 +12,7 @@ export const home: Translation<typeof english> = {
   "cycleDay": "周期の日数",
   "daysToStart": "開始まで",
   "cycleCosts": "この周期の費用",
-  "addCost": "費用を追加",
+  "cyclesDetail": "新しく始める・切り替える・振り返る",
   "empty": {
     "title": "この周期から始めましょう",
     "nextTitle": "次の周期は、ご自身のペースで",

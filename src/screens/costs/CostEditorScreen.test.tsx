@@ -1,0 +1,103 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildCost, buildCycle } from '@test/factories';
+import { openScreen, renderApp } from '@test/renderApp';
+import { fillField, pressButton, runAndFlush } from '@test/userActions';
+
+const cycle = buildCycle();
+const cost = buildCost({ cycleId: cycle.id, amountYen: 5000, payee: 'Sakura Clinic' });
+
+async function openCostEditor(costId?: string) {
+  const app = await renderApp({ records: [cycle, cost] });
+  openScreen('CostEditor', { costId });
+  return app;
+}
+
+it('saves a new cost in the active cycle, dated today', async () => {
+  const { server, user } = await openCostEditor();
+
+  await fillField('Amount', '１２，０００');
+  await pressButton('Save cost');
+
+  await waitFor(() =>
+    expect(server.getRecords(user, 'cost')).toContainEqual(
+      expect.objectContaining({ amountYen: 12000, cycleId: cycle.id, date: '2027-01-11' }),
+    ),
+  );
+});
+
+it('shows the error under a refused amount', async () => {
+  await openCostEditor();
+
+  await fillField('Amount', '12.5');
+  await pressButton('Save cost');
+
+  expect(await screen.findByText('Enter a whole number.')).toBeOnTheScreen();
+});
+
+it('suggests an earlier payee', async () => {
+  await openCostEditor();
+
+  await pressButton('Sakura Clinic');
+
+  expect(screen.getByLabelText('Paid to')).toHaveDisplayValue('Sakura Clinic');
+});
+
+it('asks before discarding typed input', async () => {
+  await openCostEditor();
+
+  await fillField('Amount', '800');
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('deletes the cost after a confirmation', async () => {
+  const { server, user } = await openCostEditor(cost.id);
+
+  await pressButton('Delete this cost');
+  await pressButton('Delete');
+
+  await waitFor(() => expect(server.getRecords(user, 'cost')).toEqual([]));
+});
+
+it('explains that a cost no longer exists', async () => {
+  await openCostEditor('deleted-cost');
+
+  expect(await screen.findByText('This record is gone')).toBeOnTheScreen();
+});
+
+describe('when the partner changes the open cost', () => {
+  async function typeNoteDuringPartnerEdit() {
+    const app = await openCostEditor(cost.id);
+    await fillField('Note', 'Receipt in the drawer');
+    await runAndFlush(() => app.server.writeRecords(app.partner, [{ ...cost, amountYen: 7000 }]));
+    await screen.findByText('Your partner just changed this');
+    return app;
+  }
+
+  it('shows the new value in an untouched field', async () => {
+    await typeNoteDuringPartnerEdit();
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('7,000');
+  });
+
+  it('still asks before discarding the typed input', async () => {
+    await typeNoteDuringPartnerEdit();
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('saves both edits', async () => {
+    const { server, user } = await typeNoteDuringPartnerEdit();
+
+    await pressButton('Save cost');
+
+    await waitFor(() =>
+      expect(server.getRecords(user, 'cost')).toMatchObject([
+        { amountYen: 7000, note: 'Receipt in the drawer' },
+      ]),
+    );
+  });
+});

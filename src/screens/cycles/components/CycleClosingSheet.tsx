@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { ChoiceField } from '@components/form/ChoiceField';
+import { requiredChoiceSchema } from '@components/form/fieldSchemas';
+import { AppText } from '@components/ui/AppText';
+import { Button } from '@components/ui/Button';
+import { Sheet } from '@components/ui/Sheet';
+import { buildCloseChange, CYCLE_OUTCOMES } from '@domain/cycles';
+import type { Cycle, RecordChange } from '@domain/records';
+import { getCycleTitle, getOutcomeOptions } from '@i18n/cycleText';
+
+const closingFormSchema = z.object({ outcome: requiredChoiceSchema(CYCLE_OUTCOMES) });
+
+export interface CycleClosingSheetProps {
+  cycle: Cycle;
+  /** Another cycle is about to become the active one. */
+  isReplaced: boolean;
+  /** Receives the changes that close the cycle, or null if the user cancels. */
+  onAnswer: (changes: RecordChange[] | null) => void;
+}
+
+export function CycleClosingSheet({ cycle, isReplaced, onAnswer }: CycleClosingSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(closingFormSchema),
+    defaultValues: { outcome: null },
+  });
+  const submit = handleSubmit(({ outcome }) => onAnswer([buildCloseChange(cycle, outcome)]));
+  const footer = (
+    <>
+      <Button label={t('cycles.closing.confirm')} onPress={() => void submit()} />
+      <Button variant="neutral" label={t('common.cancel')} onPress={() => onAnswer(null)} />
+    </>
+  );
+
+  return (
+    <Sheet
+      isVisible
+      title={t('cycles.closing.title', { title: getCycleTitle(cycle) })}
+      footer={footer}
+      onClose={() => onAnswer(null)}>
+      <AppText color="textSecondary">
+        {t(isReplaced ? 'cycles.closing.replaceMessage' : 'cycles.closing.message')}
+      </AppText>
+      <ChoiceField
+        control={control}
+        name="outcome"
+        label={t('cycles.editor.outcome')}
+        options={getOutcomeOptions(cycle.step)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@components/ui/AppText';
+import { Row } from '@components/ui/Row';
+import { RowGroup } from '@components/ui/RowGroup';
+import { sumCosts } from '@domain/costs';
+import { listDescendants } from '@domain/listDescendants';
+import type { Cycle, RecordType } from '@domain/records';
+import { useRecordsGetter } from '@hooks/queries/useRecords';
+import { formatYen } from '@i18n/format';
+
+const LISTED_TYPES = [
+  'embryo',
+  'medicationPlan',
+  'visit',
+  'ivfRecord',
+  'pregnancyTest',
+  'calendarEvent',
+  'cost',
+] as const;
+
+/** Lists what deleting `cycle` also deletes. */
+export function CycleContents({ cycle }: { cycle: Cycle }): ReactNode {
+  const { t } = useTranslation();
+  const records = listDescendants(cycle, useRecordsGetter());
+  const frozenCount = records.filter(
+    (record) => record.recordType === 'embryo' && record.status === 'frozen',
+  ).length;
+  const details: Partial<Record<RecordType, string>> = {
+    cost: formatYen(sumCosts(records.filter((record) => record.recordType === 'cost'))),
+    embryo: frozenCount > 0 ? t('cycles.deletion.frozen', { count: frozenCount }) : undefined,
+  };
+
+  if (records.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <AppText variant="captionStrong" color="textSecondary">
+        {t('cycles.deletion.contents')}
+      </AppText>
+      <RowGroup>
+        {LISTED_TYPES.map((recordType) => {
+          const count = records.filter((record) => record.recordType === recordType).length;
+          const title = t(`cycles.deletion.${recordType}`, { count });
+          return count > 0 && <Row key={recordType} title={title} detail={details[recordType]} />;
+        })}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '@components/ui/Row';
+import { RowGroup } from '@components/ui/RowGroup';
+import { usePartner } from '@hooks/queries/useMembers';
+import { useRecords } from '@hooks/queries/useRecords';
+
+/** Leads to the cycle list once there is a cycle, and until then offers to join a partner. */
+export function HomeLinks(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const partner = usePartner();
+  const cycleCount = useRecords('cycle').length;
+  return (
+    <RowGroup>
+      {cycleCount > 0 && (
+        <Row
+          icon={RefreshCw}
+          title={t('cycles.editor.allCycles')}
+          detail={t('home.cyclesDetail')}
+          onPress={() => navigation.navigate('CycleList')}
+        />
+      )}
+      {cycleCount === 0 && !partner && (
+        <Row
+          icon={KeyRound}
+          title={t('home.join.title')}
+          detail={t('home.join.detail')}
+          onPress={() => navigation.navigate('Join')}
+        />
+      )}
+    </RowGroup>
+  );
+}
