@@ -11,7 +11,7 @@ const alias = Object.fromEntries(
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['module-resolver', { alias, extensions: ['.ts', '.tsx'] }],
+    ['module-resolver', { alias, extensions: ['.ts', '.tsx', '.d.ts'] }],
     // zod uses `export * as`, and FormatJS uses static blocks; the preset transforms neither.
     '@babel/plugin-transform-export-namespace-from',
     '@babel/plugin-transform-class-static-block',

@@ -1,7 +1,14 @@
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import which from 'which';
-import { API_PORT, API_URL, DATABASE_URL, PREVIEW_PORT, PREVIEW_URL, ROOT_DIRECTORY } from './support/settings';
+import {
+  API_PORT,
+  API_URL,
+  DATABASE_URL,
+  PREVIEW_PORT,
+  PREVIEW_URL,
+  ROOT_DIRECTORY,
+} from './support/settings';
 
 const VITE_CONFIG = '--config dev/preview/vite.config.mts';
 const env = { API_PORT: String(API_PORT), PREVIEW_PORT: String(PREVIEW_PORT), DATABASE_URL };

@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { fillField, getText, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-test('a new user signs in with an emailed code and reaches the empty Home', async ({ openPhone, request }) => {
+test('a new user signs in with an emailed code and reaches the empty Home', async ({
+  openPhone,
+  request,
+}) => {
   const email = `${randomUUID()}@example.com`;
   const phone = await openPhone(null);
 

@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -7,3 +8,8 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// With reduced motion, no animation frame updates a component after its test has ended.
+beforeEach(() => {
+  jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(true);
+});

@@ -15,11 +15,19 @@ export class TestAccount {
     public user: User,
   ) {}
 
-  static async create(displayName: string, email = `${randomUUID()}@example.com`): Promise<TestAccount> {
-    const { token, user } = await sendRequest<{ token: string; user: User }>('', 'POST', '/dev/sessions', {
-      email,
-      displayName,
-    });
+  static async create(
+    displayName: string,
+    email = `${randomUUID()}@example.com`,
+  ): Promise<TestAccount> {
+    const { token, user } = await sendRequest<{ token: string; user: User }>(
+      '',
+      'POST',
+      '/dev/sessions',
+      {
+        email,
+        displayName,
+      },
+    );
     return new TestAccount(token, user);
   }
 
@@ -52,10 +60,14 @@ export class TestAccount {
         id: record.id,
         record: { ...record, updatedAt: new Date().toISOString() },
       }));
-      const { results } = await this.sendRequest<{ results: { error: unknown }[] }>('POST', '/records/batch', {
-        coupleId: this.user.coupleId,
-        mutations,
-      });
+      const { results } = await this.sendRequest<{ results: { error: unknown }[] }>(
+        'POST',
+        '/records/batch',
+        {
+          coupleId: this.user.coupleId,
+          mutations,
+        },
+      );
       const failure = results.find((result) => result.error);
       if (failure) {
         throw new Error(`The server refused a record: ${JSON.stringify(failure.error)}`);
@@ -70,7 +82,12 @@ export class TestAccount {
   }
 }
 
-async function sendRequest<Body>(token: string, method: string, path: string, body: unknown): Promise<Body> {
+async function sendRequest<Body>(
+  token: string,
+  method: string,
+  path: string,
+  body: unknown,
+): Promise<Body> {
   const response = await fetch(API_URL + path, {
     method,
     headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },

@@ -1,4 +1,9 @@
-import { test as base, type BrowserContext, type BrowserContextOptions, type Page } from '@playwright/test';
+import {
+  test as base,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
 import type { TestAccount } from './TestAccount';
 
 interface PhoneOptions extends BrowserContextOptions {

@@ -1,4 +1,10 @@
-import { createContext, useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 import { AppText } from '@components/ui/AppText';
@@ -63,7 +69,11 @@ function ConfirmationSheet({ confirmation, onAnswer }: ConfirmationSheetProps): 
         label={confirmLabel}
         onPress={() => onAnswer(true)}
       />
-      <Button variant="neutral" label={cancelLabel ?? t('common.cancel')} onPress={() => onAnswer(false)} />
+      <Button
+        variant="neutral"
+        label={cancelLabel ?? t('common.cancel')}
+        onPress={() => onAnswer(false)}
+      />
     </>
   );
   return (

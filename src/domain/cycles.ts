@@ -22,7 +22,9 @@ export function getCycleDay(cycle: Pick<Cycle, 'startDate'>, date: string): numb
   return countDaysBetween(cycle.startDate, date) + 1;
 }
 
-export function getExpectedOvulation(cycle: Pick<Cycle, 'startDate' | 'expectedOvulation'>): string {
+export function getExpectedOvulation(
+  cycle: Pick<Cycle, 'startDate' | 'expectedOvulation'>,
+): string {
   return cycle.expectedOvulation ?? addDaysToDate(cycle.startDate, OVULATION_OFFSET_DAYS);
 }
 
@@ -35,5 +37,10 @@ export function buildCloseChange({ id }: Cycle, outcome: CycleOutcome): RecordCh
 }
 
 export function buildActivateChange({ id }: Cycle): RecordChange {
-  return { operation: 'update', recordType: 'cycle', id, fields: { status: 'active', outcome: null } };
+  return {
+    operation: 'update',
+    recordType: 'cycle',
+    id,
+    fields: { status: 'active', outcome: null },
+  };
 }

@@ -2,12 +2,18 @@ import { parseNumberInput } from './numberInput';
 
 const YEN_UNITS = ['¥', '円'];
 
-it.each(['12000', '１２，０００', '12,000', '¥12,000', '￥１２０００', '12000円', ' 12000　', '12、000'])(
-  'reads "%s" as 12000',
-  (text) => {
-    expect(parseNumberInput(text, YEN_UNITS)).toEqual({ kind: 'number', value: 12000 });
-  },
-);
+it.each([
+  '12000',
+  '１２，０００',
+  '12,000',
+  '¥12,000',
+  '￥１２０００',
+  '12000円',
+  ' 12000　',
+  '12、000',
+])('reads "%s" as 12000', (text) => {
+  expect(parseNumberInput(text, YEN_UNITS)).toEqual({ kind: 'number', value: 12000 });
+});
 
 it.each(['8.4', '８．４', '８。４', '8.4 MM'])('reads "%s" as 8.4', (text) => {
   expect(parseNumberInput(text, ['mm'])).toEqual({ kind: 'number', value: 8.4 });

@@ -20,7 +20,9 @@ export function buildUpdateChanges<Type extends RecordType>(
   if (changedEntries.length === 0) {
     return [];
   }
-  return [{ operation: 'update', recordType, id: record.id, fields: Object.fromEntries(changedEntries) }];
+  return [
+    { operation: 'update', recordType, id: record.id, fields: Object.fromEntries(changedEntries) },
+  ];
 }
 
 /** Creates a record with `id` when `record` is undefined, and otherwise updates what changed. */
@@ -47,7 +49,12 @@ export function buildListChanges<Type extends RecordType>(
     .filter((record) => !rows.some((row) => row.id === record.id))
     .map(({ id }): RecordChange => ({ operation: 'delete', recordType, id }));
   const saves = rows.flatMap(({ id, fields }) =>
-    buildSaveChanges(recordType, records.find((record) => record.id === id), fields, id),
+    buildSaveChanges(
+      recordType,
+      records.find((record) => record.id === id),
+      fields,
+      id,
+    ),
   );
   return [...deletions, ...saves];
 }

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Animated, Easing } from 'react-native';
-import { useTheme as usePaperTheme } from 'react-native-paper';
+import { AccessibilityInfo, Animated, Easing } from 'react-native';
 
 interface AnimatedProgressOptions {
   target: number;
@@ -17,21 +16,23 @@ export function useAnimatedProgress({
   initialValue = target,
   useNativeDriver = true,
 }: AnimatedProgressOptions): Animated.Value {
-  // Paper sets `animation.scale` to 0 while reduced motion is enabled.
-  const duration = durationMs * usePaperTheme().animation.scale;
   const [progress] = useState(() => new Animated.Value(initialValue));
 
   useEffect(() => {
-    const easing = Easing.out(Easing.cubic);
-    const animation = Animated.timing(progress, {
-      toValue: target,
-      duration,
-      easing,
-      useNativeDriver,
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) => {
+      if (isMotionReduced) {
+        progress.setValue(target);
+        return;
+      }
+      const easing = Easing.out(Easing.cubic);
+      Animated.timing(progress, {
+        toValue: target,
+        duration: durationMs,
+        easing,
+        useNativeDriver,
+      }).start();
     });
-    animation.start();
-    return () => animation.stop();
-  }, [duration, progress, target, useNativeDriver]);
+  }, [durationMs, progress, target, useNativeDriver]);
 
   return progress;
 }

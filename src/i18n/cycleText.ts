@@ -5,7 +5,10 @@ import { i18n } from './i18n';
 
 /** The cycle's label, or a name made from its month. */
 export function getCycleTitle(cycle: Cycle): string {
-  return cycle.label ?? i18n.t('cycles.defaultTitle', { month: formatDate(cycle.startDate, 'shortMonth') });
+  return (
+    cycle.label ??
+    i18n.t('cycles.defaultTitle', { month: formatDate(cycle.startDate, 'shortMonth') })
+  );
 }
 
 /** The cycle's title and the cycle day of `date`, for an editor's subtitle. */

@@ -4,8 +4,11 @@ import { ChoiceGroup, type Option } from '@components/ui/ChoiceGroup';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './FieldProps';
 
-interface ChoiceFieldProps<Values extends FieldValues, Output, Value extends string>
-  extends FieldProps<Values, Output> {
+interface ChoiceFieldProps<
+  Values extends FieldValues,
+  Output,
+  Value extends string,
+> extends FieldProps<Values, Output> {
   options: readonly Option<Value>[];
   layout?: 'row' | 'column';
   hint?: string;

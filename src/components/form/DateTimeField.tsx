@@ -26,8 +26,7 @@ const MODES = {
 };
 
 interface DateTimeFieldProps<Values extends FieldValues, Output>
-  extends FieldProps<Values, Output>,
-    FieldLayoutProps {
+  extends FieldProps<Values, Output>, FieldLayoutProps {
   /** The value is `YYYY-MM-DD` for `date`, and `HH:mm` for `time`. */
   mode: keyof typeof MODES;
   /** Offers a button that sets the value to null. */

@@ -44,7 +44,11 @@ export function PickerButton({
 
   return (
     <View style={[inputStyles.box, hasError && inputStyles.invalid]}>
-      <Touchable aria-label={label} aria-valuetext={text} onPress={openPicker} style={styles.button}>
+      <Touchable
+        aria-label={label}
+        aria-valuetext={text}
+        onPress={openPicker}
+        style={styles.button}>
         <AppText
           variant="input"
           color={valueText === null ? 'textTertiary' : 'text'}

@@ -7,8 +7,10 @@ import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './FieldProps';
 import { PickerButton } from './PickerButton';
 
-export interface SelectFieldProps<Values extends FieldValues, Output>
-  extends FieldProps<Values, Output> {
+export interface SelectFieldProps<Values extends FieldValues, Output> extends FieldProps<
+  Values,
+  Output
+> {
   options: readonly Option<string>[];
   /** Offers a button that sets the value to null. */
   isOptional?: boolean;

@@ -8,9 +8,7 @@ import { FieldFrame, type FieldLayoutProps } from './FieldFrame';
 import type { FieldProps } from './FieldProps';
 
 export interface TextFieldProps<Values extends FieldValues, Output>
-  extends FieldProps<Values, Output>,
-    FieldLayoutProps,
-    InputProps {
+  extends FieldProps<Values, Output>, FieldLayoutProps, InputProps {
   /** Earlier values, most relevant first. Those that match the text appear as chips. */
   suggestions?: readonly string[];
 }

@@ -9,7 +9,9 @@ import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useRemoteChanges } from './useRemoteChanges';
 
 /** Returns null to stay in the form, as when the user cancels a confirmation. */
-type ChangeBuilder<Output> = (output: Output) => RecordChange[] | null | Promise<RecordChange[] | null>;
+type ChangeBuilder<Output> = (
+  output: Output,
+) => RecordChange[] | null | Promise<RecordChange[] | null>;
 
 interface EditorOptions<Values, Output> {
   schema: z.ZodType<Output, Values>;
@@ -82,11 +84,11 @@ export function useEditor<Values extends FieldValues, Output>({
     isSubmittingRef.current = true;
     void form
       .handleSubmit(async (output) => {
-    const changes = await getChanges(output);
-    if (changes) {
-      await saveAndClose(changes);
-    }
-  })()
+        const changes = await getChanges(output);
+        if (changes) {
+          await saveAndClose(changes);
+        }
+      })()
       .finally(() => (isSubmittingRef.current = false));
   }
 

@@ -46,7 +46,12 @@ export function Chip({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  target: { minHeight: sizes.touchTarget, maxWidth: '100%', flexShrink: 1, justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    flexShrink: 1,
+    justifyContent: 'center',
+  },
   chip: {
     minHeight: 36,
     minWidth: sizes.touchTarget,

@@ -11,7 +11,14 @@ export interface InputProps extends TextInputProps {
   hasError?: boolean;
 }
 
-export function Input({ unit, hasError, style, onFocus, onBlur, ...inputProps }: InputProps): ReactNode {
+export function Input({
+  unit,
+  hasError,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: InputProps): ReactNode {
   const { colors, isDark } = useTheme();
   const styles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);

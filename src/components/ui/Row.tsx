@@ -23,7 +23,15 @@ interface RowProps {
   onPress?: () => void;
 }
 
-export function Row({ title, detail, icon, tone, footnote, trailing, onPress }: RowProps): ReactNode {
+export function Row({
+  title,
+  detail,
+  icon,
+  tone,
+  footnote,
+  trailing,
+  onPress,
+}: RowProps): ReactNode {
   const { colors } = useTheme();
   const content = (
     <>

@@ -30,7 +30,10 @@ export function Screen({
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {/* The keyboard covers the bottom inset, so the offset removes that padding. */}
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={styles.fill}>
         {header}
         <View style={[styles.fill, !footer && { paddingBottom: bottomInset }]}>
           {isScrollable ? (

@@ -36,7 +36,12 @@ export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactNode {
   );
 }
 
-function SheetPanel({ title, onClose, footer, children }: Omit<SheetProps, 'isVisible'>): ReactNode {
+function SheetPanel({
+  title,
+  onClose,
+  footer,
+  children,
+}: Omit<SheetProps, 'isVisible'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();

@@ -19,7 +19,10 @@ export function VStack({ gap, grow, style, ...viewProps }: StackProps): ReactNod
 
 export function HStack({ align = 'center', wrap, style, ...stackProps }: HStackProps): ReactNode {
   return (
-    <VStack {...stackProps} style={[styles.row, { alignItems: align }, wrap && styles.wrap, style]} />
+    <VStack
+      {...stackProps}
+      style={[styles.row, { alignItems: align }, wrap && styles.wrap, style]}
+    />
   );
 }
 

@@ -18,7 +18,11 @@ export function Toast({ message, tone = 'success' }: ToastProps): ReactNode {
   const { tones } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const opacity = useAnimatedProgress({ initialValue: 0, target: 1, durationMs: durationsMs.short });
+  const opacity = useAnimatedProgress({
+    initialValue: 0,
+    target: 1,
+    durationMs: durationsMs.short,
+  });
   const Icon = tone === 'success' ? CircleCheck : CircleAlert;
   return (
     <Animated.View role="alert" style={[styles.toast, { top: insets.top + spacing.sm, opacity }]}>

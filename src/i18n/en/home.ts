@@ -1,23 +1,24 @@
 export const home = {
-  "greetings": {
-    "morning": "Good morning, {{name}}",
-    "afternoon": "Hello, {{name}}",
-    "evening": "Good evening, {{name}}"
+  greetings: {
+    morning: 'Good morning, {{name}}',
+    afternoon: 'Hello, {{name}}',
+    evening: 'Good evening, {{name}}',
   },
-  "partner": "Partner",
-  "settings": "Settings",
-  "cycleDay": "Cycle day",
-  "daysToStart": "Days to go",
-  "cycleCosts": "This cycle’s costs",
-  "cyclesDetail": "Start new, switch or look back",
-  "empty": {
-    "title": "Begin with this cycle",
-    "nextTitle": "Whenever you’re ready",
-    "message": "Choose your treatment step and the first day of your period. The rest can wait."
+  partner: 'Partner',
+  settings: 'Settings',
+  cycleDay: 'Cycle day',
+  daysToStart: 'Days to go',
+  cycleCosts: 'This cycle’s costs',
+  cyclesDetail: 'Start new, switch or look back',
+  empty: {
+    title: 'Begin with this cycle',
+    nextTitle: 'Whenever you’re ready',
+    message: 'Choose your treatment step and the first day of your period. The rest can wait.',
   },
-  "join": {
-    "title": "Join your partner",
-    "detail": "Enter the code they sent you"
+  join: {
+    title: 'Join your partner',
+    detail: 'Enter the code they sent you',
   },
-  "unlinked": "You’re no longer linked. The records stayed with the person who attends the clinic, so you start with an empty app."
+  unlinked:
+    'You’re no longer linked. The records stayed with the person who attends the clinic, so you start with an empty app.',
 } as const;

@@ -20,4 +20,26 @@ import { unsavedChanges } from './unsavedChanges';
 import { validation } from './validation';
 import { visits } from './visits';
 
-export const ja = { account, auth, calendar, claims, common, costs, cycles, embryos, home, medicines, money, partner, pregnancyTests, records, reminders, settings, subscription, trends, unsavedChanges, validation, visits };
+export const ja = {
+  account,
+  auth,
+  calendar,
+  claims,
+  common,
+  costs,
+  cycles,
+  embryos,
+  home,
+  medicines,
+  money,
+  partner,
+  pregnancyTests,
+  records,
+  reminders,
+  settings,
+  subscription,
+  trends,
+  unsavedChanges,
+  validation,
+  visits,
+};

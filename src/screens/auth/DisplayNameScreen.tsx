@@ -27,7 +27,11 @@ export function DisplayNameScreen(): ReactNode {
     <Screen
       isCentered
       footer={
-        <Button label={t('auth.name.continue')} isBusy={updateAccount.isPending} onPress={() => void submit()} />
+        <Button
+          label={t('auth.name.continue')}
+          isBusy={updateAccount.isPending}
+          onPress={() => void submit()}
+        />
       }>
       <PageIntro title={t('auth.name.title')} message={t('auth.name.message')} />
       <TextField

@@ -59,9 +59,17 @@ export function SignInCodeScreen({ route }: AuthScreenProps<'SignInCode'>): Reac
     <Screen
       header={<StackHeader title={t('auth.code.signIn')} />}
       footer={
-        <Button label={t('auth.code.signIn')} isBusy={verifyCode.isPending} onPress={() => void submit()} />
+        <Button
+          label={t('auth.code.signIn')}
+          isBusy={verifyCode.isPending}
+          onPress={() => void submit()}
+        />
       }>
-      <PageIntro icon={Mail} title={t('auth.code.title')} message={t('auth.code.message', { email })} />
+      <PageIntro
+        icon={Mail}
+        title={t('auth.code.title')}
+        message={t('auth.code.message', { email })}
+      />
       <TextField
         control={control}
         name="code"
@@ -78,5 +86,10 @@ export function SignInCodeScreen({ route }: AuthScreenProps<'SignInCode'>): Reac
 }
 
 const styles = StyleSheet.create({
-  code: { fontSize: typography.title.fontSize, fontWeight: '700', letterSpacing: 8, textAlign: 'center' },
+  code: {
+    fontSize: typography.title.fontSize,
+    fontWeight: '700',
+    letterSpacing: 8,
+    textAlign: 'center',
+  },
 });

@@ -21,8 +21,14 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
   const expiredSession = session.status === 'signedOut' && session.isExpired ? session : null;
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.screen}>
-      <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
         <WelcomeArtwork />
         <View style={styles.card}>
           <VStack>

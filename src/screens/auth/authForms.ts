@@ -12,7 +12,9 @@ export const emailFormSchema = z.object({
     .string()
     .transform((text) => normalizeWidth(text).toLowerCase())
     // Some Japanese carrier addresses have consecutive dots, which the default pattern refuses.
-    .pipe(z.email({ ...emailError, pattern: /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/ }).max(254, emailError)),
+    .pipe(
+      z.email({ ...emailError, pattern: /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/ }).max(254, emailError),
+    ),
 });
 
 export function normalizeSignInCode(text: string): string {

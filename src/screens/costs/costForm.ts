@@ -28,12 +28,10 @@ export const costFormSchema = z
     path: ['isDeductible'],
     error: () => i18n.t('validation.choiceRequired'),
   })
-  .transform(
-    (values): Omit<RecordFields<'cost'>, 'visitId'> => ({
-      ...values,
-      isDeductible: values.category !== 'other' || values.isDeductible === 'yes',
-    }),
-  );
+  .transform((values): Omit<RecordFields<'cost'>, 'visitId'> => ({
+    ...values,
+    isDeductible: values.category !== 'other' || values.isDeductible === 'yes',
+  }));
 
 export type CostFormValues = z.input<typeof costFormSchema>;
 

@@ -21,7 +21,9 @@ import { CycleFields } from './components/CycleFields';
 import { createCycleFormValues, cycleFormSchema, toCycleFormValues } from './cycleForm';
 import { useCycleClosing } from './useCycleClosing';
 
-export function CycleEditorScreen({ route: { params } }: MainScreenProps<'CycleEditor'>): ReactNode {
+export function CycleEditorScreen({
+  route: { params },
+}: MainScreenProps<'CycleEditor'>): ReactNode {
   const { t } = useTranslation();
   const currentDate = useCurrentDate();
   const [latestCycle] = useCycles();
@@ -30,7 +32,9 @@ export function CycleEditorScreen({ route: { params } }: MainScreenProps<'CycleE
   const { record: cycle, isDeleted, isMissing } = useEditedRecord('cycle', params?.cycleId);
   const editor = useEditor({
     schema: cycleFormSchema,
-    values: cycle ? toCycleFormValues(cycle) : createCycleFormValues(currentDate, latestCycle?.step ?? null),
+    values: cycle
+      ? toCycleFormValues(cycle)
+      : createCycleFormValues(currentDate, latestCycle?.step ?? null),
     records: cycle ? [cycle] : [],
     buildChanges: (fields) =>
       cycle
@@ -40,14 +44,21 @@ export function CycleEditorScreen({ route: { params } }: MainScreenProps<'CycleE
 
   /** Precedes `changes`, which activate a cycle, with those that close the active one. */
   async function replaceActiveCycle(changes: RecordChange[]): Promise<RecordChange[] | null> {
-    const closingChanges = activeCycle ? await requestClosing(activeCycle, { isReplaced: true }) : [];
+    const closingChanges = activeCycle
+      ? await requestClosing(activeCycle, { isReplaced: true })
+      : [];
     return closingChanges && [...closingChanges, ...changes];
   }
 
   function closeCycle(editedCycle: Cycle): void {
     editor.submitWith(async (fields) => {
-      const closingChanges = await requestClosing({ ...editedCycle, ...fields }, { isReplaced: false });
-      return closingChanges && [...buildUpdateChanges('cycle', editedCycle, fields), ...closingChanges];
+      const closingChanges = await requestClosing(
+        { ...editedCycle, ...fields },
+        { isReplaced: false },
+      );
+      return (
+        closingChanges && [...buildUpdateChanges('cycle', editedCycle, fields), ...closingChanges]
+      );
     });
   }
 

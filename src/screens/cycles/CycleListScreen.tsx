@@ -47,11 +47,19 @@ export function CycleListScreen({ navigation }: MainScreenProps<'CycleList'>): R
     <StackPage
       title={t('cycles.list.title')}
       isScrollable={false}
-      footer={<Button icon={Plus} label={t('cycles.startNew')} onPress={() => navigation.navigate('CycleEditor')} />}>
+      footer={
+        <Button
+          icon={Plus}
+          label={t('cycles.startNew')}
+          onPress={() => navigation.navigate('CycleEditor')}
+        />
+      }>
       <GroupedList
         groups={groups}
         renderRow={renderCycle}
-        emptyState={<EmptyState title={t('cycles.list.emptyTitle')} message={t('cycles.list.emptyMessage')} />}
+        emptyState={
+          <EmptyState title={t('cycles.list.emptyTitle')} message={t('cycles.list.emptyMessage')} />
+        }
       />
     </StackPage>
   );

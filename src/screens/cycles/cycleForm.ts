@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { dateSchema, optionalTextSchema, requiredChoiceSchema } from '@components/form/fieldSchemas';
+import {
+  dateSchema,
+  optionalTextSchema,
+  requiredChoiceSchema,
+} from '@components/form/fieldSchemas';
 import { CYCLE_OUTCOMES, CYCLE_STEPS, type CycleStep } from '@domain/cycles';
 import type { Cycle } from '@domain/records';
 import { i18n } from '@i18n/i18n';
@@ -21,7 +25,11 @@ export const cycleFormSchema = z
     for (const name of ['expectedOvulation', 'expectedPeriod'] as const) {
       const date = values[name];
       if (date !== null && date <= values.startDate) {
-        context.addIssue({ code: 'custom', path: [name], message: i18n.t('cycles.editor.beforeStart') });
+        context.addIssue({
+          code: 'custom',
+          path: [name],
+          message: i18n.t('cycles.editor.beforeStart'),
+        });
       }
     }
   });
@@ -30,7 +38,14 @@ export type CycleFormValues = z.input<typeof cycleFormSchema>;
 export type CycleFormOutput = z.output<typeof cycleFormSchema>;
 
 export function createCycleFormValues(startDate: string, step: CycleStep | null): CycleFormValues {
-  return { step, startDate, label: '', outcome: null, expectedOvulation: null, expectedPeriod: null };
+  return {
+    step,
+    startDate,
+    label: '',
+    outcome: null,
+    expectedOvulation: null,
+    expectedPeriod: null,
+  };
 }
 
 export function toCycleFormValues(cycle: Cycle): CycleFormValues {

@@ -4,7 +4,10 @@ import { CycleClosingSheet, type CycleClosingSheetProps } from './components/Cyc
 
 interface CycleClosing {
   /** Asks how `cycle` ended. Resolves with the changes that close it, or null if cancelled. */
-  requestClosing: (cycle: Cycle, options: { isReplaced: boolean }) => Promise<RecordChange[] | null>;
+  requestClosing: (
+    cycle: Cycle,
+    options: { isReplaced: boolean },
+  ) => Promise<RecordChange[] | null>;
   closingSheet: ReactNode;
 }
 

@@ -27,15 +27,23 @@ export function HomeScreen(): ReactNode {
   const dayPart = getDayPart(getTimeInZone(useNow(), locale.getTimeZone()));
   const headerActions = (
     <>
-      <IconButton icon={Users} accessibilityLabel={t('home.partner')} onPress={() => navigation.navigate('Partner')} />
-      <IconButton icon={Settings} accessibilityLabel={t('home.settings')} onPress={() => navigation.navigate('Settings')} />
+      <IconButton
+        icon={Users}
+        accessibilityLabel={t('home.partner')}
+        onPress={() => navigation.navigate('Partner')}
+      />
+      <IconButton
+        icon={Settings}
+        accessibilityLabel={t('home.settings')}
+        onPress={() => navigation.navigate('Settings')}
+      />
     </>
   );
 
   return (
     <TabPage
       overline={formatDate(currentDate, 'long')}
-      title={t(`home.greetings.${dayPart}`, { name: displayName })}
+      title={t(`home.greetings.${dayPart}`, { name: displayName ?? '' })}
       headerActions={headerActions}>
       {cycle ? <ActiveCycleCard cycle={cycle} /> : <NoActiveCycleCard />}
       {cycle && <CycleCostsRow cycleId={cycle.id} />}

@@ -22,7 +22,11 @@ export interface CycleClosingSheetProps {
   onAnswer: (changes: RecordChange[] | null) => void;
 }
 
-export function CycleClosingSheet({ cycle, isReplaced, onAnswer }: CycleClosingSheetProps): ReactNode {
+export function CycleClosingSheet({
+  cycle,
+  isReplaced,
+  onAnswer,
+}: CycleClosingSheetProps): ReactNode {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(closingFormSchema),

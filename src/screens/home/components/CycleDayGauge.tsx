@@ -10,7 +10,13 @@ import { useTheme } from '@theme/useTheme';
 const VIEW_BOX_SIZE = 132;
 const STROKE_WIDTH = 12;
 const CENTER = VIEW_BOX_SIZE / 2;
-const RING = { cx: CENTER, cy: CENTER, r: CENTER - STROKE_WIDTH / 2, strokeWidth: STROKE_WIDTH, fill: 'none' };
+const RING = {
+  cx: CENTER,
+  cy: CENTER,
+  r: CENTER - STROKE_WIDTH / 2,
+  strokeWidth: STROKE_WIDTH,
+  fill: 'none',
+};
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 const NARROW_WINDOW_WIDTH = 360;
 
@@ -29,8 +35,15 @@ export function CycleDayGauge({ day, expectedDayCount }: CycleDayGaugeProps): Re
   const label = t(hasStarted ? 'home.cycleDay' : 'home.daysToStart');
 
   return (
-    <View accessible aria-label={`${label} ${value}`} style={[styles.gauge, { width: size, height: size }]}>
-      <Svg width={size} height={size} viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`} style={StyleSheet.absoluteFill}>
+    <View
+      accessible
+      aria-label={`${label} ${value}`}
+      style={[styles.gauge, { width: size, height: size }]}>
+      <Svg
+        width={size}
+        height={size}
+        viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}
+        style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id="gauge" x1="1" y1="0" x2="0" y2="0">
             <Stop offset="0" stopColor={colors.primary} />

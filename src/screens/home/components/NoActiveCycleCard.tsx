@@ -21,7 +21,11 @@ export function NoActiveCycleCard(): ReactNode {
       <EmptyState
         title={t(hasCycles ? 'home.empty.nextTitle' : 'home.empty.title')}
         message={t('home.empty.message')}>
-        <Button icon={Plus} label={t('cycles.startNew')} onPress={() => navigation.navigate('CycleEditor')} />
+        <Button
+          icon={Plus}
+          label={t('cycles.startNew')}
+          onPress={() => navigation.navigate('CycleEditor')}
+        />
       </EmptyState>
     </>
   );
