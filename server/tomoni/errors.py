@@ -30,7 +30,7 @@ class ErrorCode(StrEnum):
     INVITE_NOT_FOUND = "invite_not_found", 404, "No invite has this code."
     METHOD_NOT_ALLOWED = "method_not_allowed", 405, "The route does not support the HTTP method."
     COUPLE_CHANGED = "couple_changed", 409, "The caller no longer belongs to this couple."
-    STALE_WRITE = "stale_write", 409, "The server holds a change with a later updatedAt."
+    STALE_WRITE = "stale_write", 409, "The server holds a later change of the record."
     RECORD_DELETED = "record_deleted", 409, "The record or its parent has been deleted."
     PARENT_NOT_FOUND = "parent_not_found", 409, "The record's parent does not exist."
     RECORD_LIMIT_REACHED = "record_limit_reached", 409, "The couple's record limit is reached."

@@ -83,6 +83,19 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'active'"),
     )
     op.create_table(
+        "mutation_receipts",
+        sa.Column("couple_id", sa.Uuid(as_uuid=False), nullable=False),
+        sa.Column("mutation_id", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["couple_id"],
+            ["couples.id"],
+            name=op.f("mutation_receipts_couple_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("couple_id", "mutation_id", name=op.f("mutation_receipts_pkey")),
+    )
+    op.create_table(
         "tombstones",
         sa.Column("couple_id", sa.Uuid(as_uuid=False), nullable=False),
         sa.Column("id", sa.Text(), nullable=False),
@@ -864,6 +877,7 @@ def downgrade() -> None:
     op.drop_table("calendar_events")
     op.drop_table("users")
     op.drop_table("tombstones")
+    op.drop_table("mutation_receipts")
     op.drop_table("cycles")
     op.drop_table("sign_in_codes")
     op.drop_table("rate_limit_counters")

@@ -17,17 +17,21 @@ class TokenClaims(NamedTuple):
     session_id: SessionId
 
 
+def _get_signing_key(config: Config) -> jwt.Key:
+    return jwt.Key.from_secret(config.secret_key.get_secret_value(), ALGORITHM)
+
+
 def encode_token(config: Config, claims: TokenClaims) -> str:
     """Return a JWT with no expiry of its own: the session's row decides whether it is valid."""
     payload = {"sub": claims.user_id, "sid": claims.session_id}
-    return jwt.encode(payload, config.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, _get_signing_key(config), ALGORITHM)
 
 
 def decode_token(config: Config, token: str) -> TokenClaims:
     try:
         payload = jwt.decode(
             token.encode("ascii"),
-            config.secret_key.get_secret_value(),
+            _get_signing_key(config),
             [ALGORITHM],
             options={"require": ["sub", "sid"]},
         )

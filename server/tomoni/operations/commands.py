@@ -16,6 +16,7 @@ from tomoni.couples.models import Couple
 from tomoni.couples.service import set_paid_tier
 from tomoni.invites.models import Invite
 from tomoni.rate_limits import RateLimitCounter
+from tomoni.records.models import MutationReceipt
 from tomoni.services import get_services
 
 # Until it is deleted, an expired invite is reported as expired and not as unknown.
@@ -26,12 +27,13 @@ blueprint = Blueprint("commands", __name__, cli_group=None)
 
 @blueprint.cli.command("clean-up")
 def delete_expired_rows() -> None:
-    """Delete expired sign-in codes, invites, rate-limit counters and sessions."""
+    """Delete expired sign-in codes, invites, mutation receipts, rate-limit counters and sessions."""
     services = get_services()
     now = services.clock()
     deletions = (
         delete(SignInCode).where(SignInCode.expires_at <= now),
         delete(Invite).where(Invite.expires_at <= now - EXPIRED_INVITE_RETENTION),
+        delete(MutationReceipt).where(MutationReceipt.expires_at <= now),
         delete(RateLimitCounter).where(RateLimitCounter.expires_at <= now),
     )
     with services.engine.begin() as connection:

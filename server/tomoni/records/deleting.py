@@ -21,13 +21,13 @@ def load_descendants(
             continue
         model = reference.source.model
         children = connection.execute(
-            select(model.id, model.updated_at, model.updated_by).where(
+            select(model.id, model.revision, model.updated_at, model.updated_by).where(
                 model.couple_id == couple_id,
                 reference.column == any_(literal(parent_ids, ARRAY(Text))),
             )
         ).all()
-        for child_id, updated_at, updated_by in children:
-            descendants[RecordKey(reference.source, child_id)] = Version(updated_at, updated_by)
+        for child_id, *version in children:
+            descendants[RecordKey(reference.source, child_id)] = Version(*version)
         if children:
             child_ids = [child.id for child in children]
             descendants |= load_descendants(connection, couple_id, reference.source, child_ids)
@@ -51,8 +51,11 @@ def insert_tombstones(
 
 def erase_records(
     connection: Connection, couple: CoupleState, root: RecordKey, keys: Collection[RecordKey]
-) -> None:
-    """Delete `root`. `keys` names it and its descendants, to which the foreign keys cascade."""
+) -> dict[RecordKey, int]:
+    """Delete `root`, and return the new revision of each record that lost a link.
+
+    `keys` names `root` and its descendants, to which the foreign keys cascade.
+    """
     model = root.record_type.model
     connection.execute(delete(model).where(model.couple_id == couple.id, model.id == root.id))
     couple.record_count -= len(keys)
@@ -61,15 +64,17 @@ def erase_records(
     ids_by_type: dict[RecordType, set[str]] = defaultdict(set)
     for key in keys:
         ids_by_type[key.record_type].add(key.id)
+    new_revisions: dict[RecordKey, int] = {}
     for record_type, deleted_ids in ids_by_type.items():
         for reference in record_type.incoming_references:
             if not reference.is_parent:
-                _clear_links(connection, couple, reference, deleted_ids)
+                new_revisions |= _clear_links(connection, couple, reference, deleted_ids)
+    return new_revisions
 
 
 def _clear_links(
     connection: Connection, couple: CoupleState, link: Reference, deleted_ids: set[str]
-) -> None:
+) -> dict[RecordKey, int]:
     model = link.source.model
     id_array = literal(list(deleted_ids), ARRAY(Text))
     is_affected = (
@@ -78,12 +83,15 @@ def _clear_links(
     rows = connection.execute(
         select(model.id, link.column).where(model.couple_id == couple.id, is_affected)
     ).all()
+    new_revisions = {}
     for record_id, value in rows:
+        revision = new_revisions[RecordKey(link.source, record_id)] = couple.allocate_revision()
         cleared_value = None
         if link.is_list:
             cleared_value = [target_id for target_id in value if target_id not in deleted_ids]
         connection.execute(
             update(model)
             .where(model.couple_id == couple.id, model.id == record_id)
-            .values({link.column.name: cleared_value, "revision": couple.allocate_revision()})
+            .values({link.column.name: cleared_value, "revision": revision})
         )
+    return new_revisions

@@ -13,6 +13,8 @@ from tomoni.records.schemas import DeleteMutation, UpsertMutation
 class Upsert:
     key: RecordKey
     fields: RecordWrite
+    mutation_id: str | None = None
+    base_revision: int | None = None
 
     @property
     def updated_at(self) -> datetime:
@@ -29,6 +31,7 @@ class Upsert:
 class Deletion:
     key: RecordKey
     updated_at: datetime
+    mutation_id: str | None = None
 
 
 Mutation = Upsert | Deletion
@@ -40,10 +43,12 @@ def parse_mutation(data: object) -> Mutation | ApiError:
         if isinstance(data, dict) and data.get("operation") == "delete":
             deletion = DeleteMutation.model_validate(data)
             record_type = RECORD_TYPES_BY_NAME[deletion.record_type]
-            return Deletion(RecordKey(record_type, deletion.id), deletion.updated_at)
+            key = RecordKey(record_type, deletion.id)
+            return Deletion(key, deletion.updated_at, deletion.mutation_id)
         upsert = UpsertMutation.model_validate(data)
         record_type = RECORD_TYPES_BY_NAME[upsert.record_type]
         fields = record_type.write_schema.model_validate(upsert.record)
-        return Upsert(RecordKey(record_type, upsert.id), fields)
+        key = RecordKey(record_type, upsert.id)
+        return Upsert(key, fields, upsert.mutation_id, upsert.base_revision)
     except ValidationError as error:
         return ApiError.from_validation_error(error)

@@ -69,17 +69,26 @@ class DeleteQuery(CoupleScope):
     updated_at: Instant
 
 
-class UpsertMutation(RequestSchema):
-    operation: Literal["upsert"]
+class BatchMutation(RequestSchema):
     record_type: RecordTypeName
     id: RecordId
+    mutation_id: RecordId | None = Field(
+        default_factory=lambda: None,
+        description="If a mutation with this id has succeeded, this one succeeds and does nothing.",
+    )
+
+
+class UpsertMutation(BatchMutation):
+    operation: Literal["upsert"]
+    base_revision: Annotated[int, Field(ge=0)] | None = Field(
+        default_factory=lambda: None,
+        description="The write is stale unless the record has this revision; 0 means no record.",
+    )
     record: dict[str, Any] = Field(description="The body of the record type's PUT route.")
 
 
-class DeleteMutation(RequestSchema):
+class DeleteMutation(BatchMutation):
     operation: Literal["delete"]
-    record_type: RecordTypeName
-    id: RecordId
     updated_at: Instant
 
 
@@ -91,7 +100,7 @@ class BatchRequest(CoupleScope):
 
 
 class MutationResult(ResponseSchema):
-    """Both fields are null after a successful deletion."""
+    """Both fields are null after a successful deletion, and for a repeated mutationId."""
 
     record: AnyRecord | None
     error: ApiError | None

@@ -1,4 +1,4 @@
-"""Who last wrote a record and when, which is all that conflict resolution reads."""
+"""The version of a record, which is all that conflict resolution reads."""
 
 from collections.abc import Collection
 from datetime import datetime
@@ -24,14 +24,15 @@ from tomoni.records.registry import RECORD_TYPES_BY_NAME, RecordKey, RecordType
 
 
 class Version(NamedTuple):
+    revision: int
     updated_at: datetime
     updated_by: UserId | None
 
-    def supersedes(self, other: "Version") -> bool:
+    def supersedes(self, updated_at: datetime, updated_by: UserId) -> bool:
         """Last write wins. In a tie only the same user may write again, so a replay succeeds."""
-        if self.updated_at == other.updated_at:
-            return self.updated_by != other.updated_by
-        return self.updated_at > other.updated_at
+        if self.updated_at == updated_at:
+            return self.updated_by != updated_by
+        return self.updated_at > updated_at
 
 
 class KnownRecords(NamedTuple):
@@ -48,12 +49,12 @@ def load_known_records(
     statement = _build_query(frozenset(key.record_type for key in keys))
     rows = connection.execute(statement, {"couple_id": couple_id, "ids": [key.id for key in keys]})
     known = KnownRecords({}, set())
-    for type_name, record_id, updated_at, updated_by in rows:
+    for type_name, record_id, revision, updated_at, updated_by in rows:
         key = RecordKey(RECORD_TYPES_BY_NAME[type_name], record_id)
         if updated_at is None:
             known.deleted_keys.add(key)
         else:
-            known.versions[key] = Version(updated_at, updated_by)
+            known.versions[key] = Version(revision, updated_at, updated_by)
     return known
 
 
@@ -62,13 +63,13 @@ def _build_query(record_types: frozenset[RecordType]) -> CompoundSelect[*tuple[A
     couple_id = bindparam("couple_id", type_=Tombstone.couple_id.type)
     any_id = any_(bindparam("ids", type_=ARRAY(Text)))
     records = [
-        select(literal(record_type.name), model.id, model.updated_at, model.updated_by).where(
-            model.couple_id == couple_id, model.id == any_id
-        )
+        select(
+            literal(record_type.name), model.id, model.revision, model.updated_at, model.updated_by
+        ).where(model.couple_id == couple_id, model.id == any_id)
         for record_type in record_types
         for model in [record_type.model]
     ]
-    tombstones = select(Tombstone.record_type, Tombstone.id, null(), null()).where(
-        Tombstone.couple_id == couple_id, Tombstone.id == any_id
-    )
+    tombstones = select(
+        Tombstone.record_type, Tombstone.id, Tombstone.revision, null(), null()
+    ).where(Tombstone.couple_id == couple_id, Tombstone.id == any_id)
     return union_all(*records, tombstones)

@@ -15,6 +15,7 @@ from tomoni.records.active_cycle import close_active_cycle, is_cycle_activation
 from tomoni.records.counters import ensure_capacity, save_counters
 from tomoni.records.deleting import erase_records, insert_tombstones, load_descendants
 from tomoni.records.mutations import Deletion, Mutation, Upsert
+from tomoni.records.receipts import insert_receipts, load_applied_ids
 from tomoni.records.registry import RecordKey, RecordType
 from tomoni.records.rendering import render_record
 from tomoni.records.upserting import Row, upsert_rows
@@ -72,8 +73,19 @@ class _Writer:
         self._json_by_revision: dict[int, str] = {}
 
     def apply_all(self) -> list[MutationResult]:
-        outcomes = [self._apply(mutation) for mutation in self._mutations]
+        mutation_ids = [
+            mutation.mutation_id for mutation in self._mutations if mutation.mutation_id
+        ]
+        earlier_ids = load_applied_ids(self._connection, self._couple.id, mutation_ids)
+        applied_ids = set(earlier_ids)
+        outcomes = []
+        for mutation in self._mutations:
+            outcome = None if mutation.mutation_id in applied_ids else self._apply(mutation)
+            outcomes.append(outcome)
+            if mutation.mutation_id and not isinstance(outcome, ApiError):
+                applied_ids.add(mutation.mutation_id)
         self._flush()
+        insert_receipts(self._connection, self._couple.id, applied_ids - earlier_ids, self._now)
         return [
             MutationResult(self._json_by_revision[outcome])
             if isinstance(outcome, int)
@@ -101,20 +113,23 @@ class _Writer:
         if key in self._deleted_keys:
             raise ApiError(ErrorCode.RECORD_DELETED)
         references = self._resolve_references(upsert)
-        if key in self._versions:
-            self._ensure_not_stale(upsert, [self._versions[key]])
-        else:
+        stored = self._versions.get(key)
+        if upsert.base_revision not in (None, stored.revision if stored else 0):
+            raise self._build_stale_error(key)
+        if stored is None:
             ensure_capacity(self._couple, added_count=1)
             self._couple.record_count += 1
+        elif stored.supersedes(upsert.updated_at, self._user_id):
+            raise self._build_stale_error(key)
 
         if is_cycle_activation(upsert):
             self._flush()
-            close_active_cycle(self._connection, self._couple, except_id=key.id)
+            self._track_revisions(close_active_cycle(self._connection, self._couple, key.id))
         if key.id in self._buffered_rows[key.record_type]:
             self._flush()  # One statement cannot write a row twice.
 
         revision = self._couple.allocate_revision()
-        self._versions[key] = Version(upsert.updated_at, self._user_id)
+        self._versions[key] = Version(revision, upsert.updated_at, self._user_id)
         self._buffered_rows[key.record_type][key.id] = {
             **upsert.fields.model_dump(mode="json"),
             **references,
@@ -160,20 +175,26 @@ class _Writer:
             self._connection, self._couple.id, root.record_type, [root.id]
         )
         versions = {root: self._versions[root], **descendants}
-        self._ensure_not_stale(deletion, list(versions.values()))
-        erase_records(self._connection, self._couple, root, versions.keys())
+        if any(
+            version.supersedes(deletion.updated_at, self._user_id) for version in versions.values()
+        ):
+            raise self._build_stale_error(root)
+        self._track_revisions(erase_records(self._connection, self._couple, root, versions.keys()))
         for key in versions:
             self._versions.pop(key, None)
             self._deleted_keys.add(key)
 
-    def _ensure_not_stale(self, mutation: Mutation, stored_versions: list[Version]) -> None:
-        new_version = Version(mutation.updated_at, self._user_id)
-        if any(version.supersedes(new_version) for version in stored_versions):
-            self._flush()
-            record_json = render_record(self._connection, self._couple.id, mutation.key)
-            raise ApiError(
-                ErrorCode.STALE_WRITE, details={"currentRecord": json.loads(record_json)}
-            )
+    def _track_revisions(self, new_revisions: dict[RecordKey, int]) -> None:
+        """Note the server's own changes, which keep a record's `updatedAt` and `updatedBy`."""
+        for key in new_revisions.keys() & self._versions.keys():
+            self._versions[key] = self._versions[key]._replace(revision=new_revisions[key])
+
+    def _build_stale_error(self, key: RecordKey) -> ApiError:
+        if key not in self._versions:
+            return ApiError(ErrorCode.STALE_WRITE)
+        self._flush()
+        record_json = render_record(self._connection, self._couple.id, key)
+        return ApiError(ErrorCode.STALE_WRITE, details={"currentRecord": json.loads(record_json)})
 
     def _flush(self) -> None:
         for record_type, rows_by_id in self._buffered_rows.items():
