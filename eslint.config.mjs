@@ -80,6 +80,11 @@ export default defineConfig(
       '@typescript-eslint/explicit-module-boundary-types': 'error',
     },
   },
+  // Playwright reads a fixture's dependencies from its first parameter, which must be a pattern.
+  {
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   restrictImports(['src/**'], [DEVICE_LIBRARIES]),
   restrictImports(['src/services/native/**'], []),
   restrictImports(['src/{api,sync}/**'], [DEVICE_LIBRARIES, UI_LAYERS]),

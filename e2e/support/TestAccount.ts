@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { components } from '@api/schema';
 import type { Invite, User } from '@api/types';
+import { sortBy } from '@domain/collections';
 import type { RecordOf, RecordType, SyncRecord } from '@domain/records';
 import { API_URL } from './settings';
 
@@ -75,9 +76,14 @@ export class TestAccount {
     }
   }
 
-  /** Reads the first sync page only. */
-  async getRecords<Type extends RecordType>(recordType: Type): Promise<RecordOf<Type>[]> {
+  /** Reads the first sync page only, in the order of writing. */
+  async getAllRecords(): Promise<SyncRecord[]> {
     const { records } = await this.sendRequest<Schemas['SyncPage']>('GET', '/sync');
+    return sortBy(records, (record) => record.revision);
+  }
+
+  async getRecords<Type extends RecordType>(recordType: Type): Promise<RecordOf<Type>[]> {
+    const records = await this.getAllRecords();
     return records.filter((record): record is RecordOf<Type> => record.recordType === recordType);
   }
 }

@@ -33,3 +33,8 @@ export async function pickDateTime(page: Page, label: string, value: string): Pr
   await page.getByLabel(`${label} picker`).fill(value);
   await page.getByRole('dialog').getByRole('button', { name: 'Done', exact: true }).click();
 }
+
+/** Presses the row or card that shows `text`. */
+export async function pressText(page: Page, text: string | RegExp): Promise<void> {
+  await getText(page, text).first().click();
+}
