@@ -55,7 +55,7 @@ textarea {
   width: 390px;
   height: 844px;
   border: 0;
-  border-radius: 32px;
+  border-radius: 20px;
   box-shadow: 0 12px 48px rgb(0 0 0 / 20%);
 }
 

@@ -70,7 +70,7 @@ const { result } = concurrently(
     { name: 'metro', command: `react-native start --host ${PHONE_HOST} --port ${METRO_PORT}` },
     { name: 'preview', command: 'vite --config dev/preview/vite.config.mts' },
   ],
-  { cwd: PROJECT_DIRECTORY, killOthersOn: ['failure', 'success'], prefixColors: ['auto'] },
+  { cwd: PROJECT_DIRECTORY, prefixColors: ['auto'] },
 );
 console.log(`Tomoni is starting. The preview is at http://${LOOPBACK_HOST}:${PREVIEW_PORT}/`);
 result.catch(() => (process.exitCode = 1));

@@ -2,7 +2,8 @@ import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
 import { keychainTokenStorage } from './keychainTokenStorage';
 
 jest.mock('react-native-keychain', () => ({
-  ...jest.requireActual<object>('react-native-keychain'),
+  ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' },
+  STORAGE_TYPE: { AES_GCM_NO_AUTH: 'KeystoreAESGCM_NoAuth' },
   getGenericPassword: jest.fn().mockResolvedValue({ password: 'stored-token' }),
   setGenericPassword: jest.fn(),
 }));
