@@ -1,1 +1,65 @@
-export const money = {} as const;
+export const money = {
+  add: 'Add a cost or claim',
+  addSheet: {
+    title: 'What do you want to add?',
+    cost: 'Cost',
+    costDetail: 'A consultation, medicine, fare or other fee',
+    claim: 'Claim',
+    claimDetail: 'A subsidy, insurance benefit or refund',
+  },
+  summary: {
+    net: 'Out of pocket, all cycles',
+    paid: 'Paid',
+    received: 'Received',
+    activeCycle: 'This cycle',
+    negativeNote: 'You’ve received more than the costs recorded here. Some costs may be missing.',
+    pending: '{{amount}} more expected from claims',
+  },
+  chart: {
+    title: 'By cycle',
+    hint: 'Swipe for earlier cycles',
+  },
+  emptyTitle: 'See what treatment really costs',
+  emptyMessage:
+    'Record your costs and the money you get back. You’ll have the out-of-pocket total, and a list ready for your tax return.',
+  deduction: {
+    title: 'Deduction list',
+    year: '{{year}}',
+    yearLabel: 'Year',
+    total: 'Total for {{year}}',
+    costs: 'Costs',
+    emptyTitle: 'No costs in {{year}}',
+    emptyMessage: 'Each cost appears here in the year you paid it.',
+    reimbursed: '{{amount}} reimbursed',
+    reimbursedEstimate: '{{amount}} reimbursed (estimate)',
+  },
+  tax: {
+    title: 'Tax summary',
+    paid: 'Deductible costs',
+    reimbursed: 'Reimbursed',
+    reimbursedEstimate: 'Reimbursed (estimate)',
+    threshold: 'Threshold',
+    deduction: 'Estimated deduction',
+    waiting: 'Waiting',
+    capped: 'The deduction is limited to {{amount}} a year.',
+    income: 'Total income (optional)',
+    incomeHint: 'Below ¥2,000,000, the threshold is 5% of income. This isn’t saved.',
+    disclaimer:
+      'An estimate from treatment costs only. Your household’s other medical costs count too. The deduction lowers your taxable income; it isn’t the refund.',
+    gaps: {
+      costs: 'The estimate is waiting for “{{name}}”. Choose the costs it covers.',
+      amount: 'The estimate is waiting for “{{name}}”. Enter its amount.',
+    },
+  },
+  export: {
+    open: 'Share as CSV',
+    title: 'Share {{year}} as CSV',
+    list: 'Full list',
+    listDetail: 'Every cost of the year, with a total',
+    form: 'Tax agency form',
+    formDetail: 'Deductible costs, ready to paste into 医療費集計フォーム',
+    incomplete: 'A claim is missing its costs or amount, so the reimbursed amounts may be too low.',
+    estimated: 'The reimbursed amounts include claims that aren’t paid yet.',
+    failed: 'Couldn’t share the file. Free up some storage and try again.',
+  },
+} as const;

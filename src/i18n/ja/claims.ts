@@ -1,4 +1,61 @@
 import type { claims as english } from '../en/claims';
 import type { Translation } from '../Translation';
 
-export const claims: Translation<typeof english> = {};
+export const claims: Translation<typeof english> = {
+  title: '申請',
+  newTitle: '申請を追加',
+  save: '申請を保存',
+  kind: '種類',
+  kinds: {
+    public_subsidy: '自治体の助成金',
+    private_insurance: '民間保険の給付金',
+    health_insurance: '健康保険の払い戻し',
+  },
+  kindDetails: {
+    public_subsidy: '都道府県や市区町村から',
+    private_insurance: '手術給付金、先進医療給付金など',
+    health_insurance: '高額療養費、付加給付など',
+  },
+  name: '名前',
+  namePlaceholders: {
+    public_subsidy: '先進医療費の助成',
+    private_insurance: '手術給付金',
+    health_insurance: '高額療養費',
+  },
+  status: '状況',
+  statuses: {
+    planned: '申請予定',
+    applied: '申請中',
+    approved: '承認済み',
+    paid: '入金済み',
+    rejected: '不承認',
+  },
+  appliedOn: '申請日',
+  amountExpected: '見込み額',
+  amountReceived: '受け取った金額',
+  expectedHint: '入金されるまでは、この金額で医療費控除の目安を計算します。',
+  receivedRequired: '受け取った金額を入力してください。入金前なら「承認済み」を選んでください。',
+  expected: '{{amount}}の見込み',
+  noAmount: '金額は未入力',
+  noCosts: '対象の費用が未選択',
+  coveredCosts: {
+    label: '対象の費用',
+    placeholder: '費用を選ぶ',
+    hint: '医療費控除では、給付の対象になった費用からだけ差し引きます。',
+    cycleShortcut: 'この周期のすべて',
+    selectGroup: 'すべて選択',
+    clearGroup: '選択を解除',
+    selectGroupLabel: '{{title}}をすべて選択',
+    clearGroupLabel: '{{title}}の選択を解除',
+    none: '未選択',
+    search: '支払先、メモ、金額で検索',
+    noMatchTitle: '見つかりませんでした',
+    noMatchMessage: '短い言葉で検索するか、検索を消してください。',
+    emptyMessage: '先に申請を保存して、費用を追加してから選ぶこともできます。',
+    tooMany: '選べる費用は{{max}}件までです。',
+  },
+  showAll: '{{count}}件の申請をすべて表示',
+  listTitle: '助成金・給付金',
+  delete: 'この申請を削除',
+  deleteTitle: 'この申請を削除しますか？',
+};
