@@ -1,4 +1,67 @@
 import type { records as english } from '../en/records';
 import type { Translation } from '../Translation';
 
-export const records: Translation<typeof english> = {};
+export const records: Translation<typeof english> = {
+  views: {
+    timeline: '経過',
+    trends: 'グラフ',
+    embryos: '胚',
+  },
+  noCycle: {
+    title: 'まず周期を始めましょう',
+    message: '通院や検査結果、お薬は、周期ごとに日を追って記録されます。',
+  },
+  picker: {
+    label: '周期：{{title}}',
+    title: '表示する周期',
+    message: 'ホームには進行中の周期がそのまま表示されます。',
+    manage: '周期の一覧・編集',
+  },
+  add: {
+    title: '記録を追加',
+    visit: '通院',
+    visitDetail: '検査結果や次回の予約',
+    ivfRecord: '採卵・培養の記録',
+    ivfRecordDetail: '採卵数、受精、胚のグレード',
+    transfer: '胚移植',
+    transferDetail: '新鮮胚・凍結胚の移植',
+    pregnancyTest: '妊娠判定',
+    pregnancyTestDetail: '尿検査、血中hCG、エコー',
+    medicine: 'お薬',
+    medicineDetail: '量と時間、リマインダー',
+    cost: '費用',
+    costDetail: '薬局や交通費など',
+    event: '予定',
+    eventDetail: 'カレンダーに残したいこと',
+  },
+  timeline: {
+    day: 'Day',
+    beforeStart: '開始前',
+    periodStarted: '生理開始',
+    retrieval: '採卵',
+    transfer: '胚移植',
+    scheduled: '予定',
+    expected: '予測',
+    medicine: {
+      past: {
+        start: '{{name}} 開始',
+        change: '{{name}} 変更',
+        stop: '{{name}} 終了',
+        once: '{{name}}',
+      },
+      future: {
+        start: '{{name}} 開始予定',
+        change: '{{name}} 変更予定',
+        stop: '{{name}} 終了予定',
+        once: '{{name}}',
+      },
+    },
+    follicles: '卵胞の数',
+    largest: '最大 mm',
+    lining: '内膜 mm',
+    smallFollicles: 'ほか小卵胞{{count}}個',
+    editedBy: '{{name}}さんが編集',
+    emptyTitle: 'まだ記録がありません',
+    emptyMessage: '通院を記録すると、周期の日数に沿ってここに並びます。',
+  },
+};

@@ -1,4 +1,43 @@
 import type { trends as english } from '../en/trends';
 import type { Translation } from '../Translation';
 
-export const trends: Translation<typeof english> = {};
+export const trends: Translation<typeof english> = {
+  follicles: '卵胞',
+  lining: '内膜',
+  hormones: 'ホルモン',
+  axisDay: 'D{{day}}',
+  point: 'D{{day}}: {{value}}',
+  nameWithUnit: '{{name}}（{{unit}}）',
+  chartLabel: '{{name}}の周期日数ごとのグラフ。{{values}}',
+  previousValues: '{{title}}：{{values}}',
+  overlay: '点線：{{title}}（同じ周期日数で比較）',
+  follicleOverlay: '点線：{{title}}の最大卵胞',
+  emptyTitle: 'グラフにする結果がまだありません',
+  emptyMessage: '卵胞や内膜、ホルモン値を記録すると、ここに推移が表示されます。',
+  addVisit: '通院を記録',
+  comparison: {
+    title: '周期を比べる',
+    detail: '診察で見せやすい一覧表',
+    all: 'すべて',
+    swipeHint: '新しい順です。表を横にスワイプすると以前の周期が見られます。',
+    singleHint: '次の周期は、この隣に表示されます。',
+    notRecorded: '記録なし',
+    cellLabel: '{{title}}、{{metric}}：{{value}}',
+    metrics: {
+      step: '治療',
+      outcome: '結果',
+      peakE2: 'E2の最高値',
+      lining: '内膜（最大）',
+      retrieved: '採卵数',
+      mature: '成熟卵',
+      fertilised: '受精',
+      frozen: '凍結',
+      transferred: '移植',
+      volumeMl: '精液量',
+      concentrationMPerMl: '精子濃度',
+      motilityPct: '運動率',
+      morphologyPct: '正常形態率',
+      cost: '費用',
+    },
+  },
+};

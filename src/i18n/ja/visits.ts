@@ -1,4 +1,89 @@
 import type { visits as english } from '../en/visits';
 import type { Translation } from '../Translation';
 
-export const visits: Translation<typeof english> = {};
+export const visits: Translation<typeof english> = {
+  title: '通院',
+  appointment: '予約',
+  appointmentHint: 'これからの予約です。結果は受診後にここへ記録できます。',
+  save: '通院を保存',
+  saveAppointment: '予約を保存',
+  clinic: 'クリニック',
+  beforeCycle: 'この周期の開始日（{{date}}）より前の日付です。',
+  purpose: '目的',
+  purposeText: '受診の内容',
+  purposes: {
+    scan: '卵胞チェック',
+    aih: '人工授精',
+    pregnancy_test: '妊娠判定',
+    other: 'その他',
+  },
+  last: '前回 {{value}}',
+  remove: '削除',
+  removeNamed: '{{name}}を削除',
+  addNamed: '{{name}}を追加',
+  removeMessage: 'この通院を保存すると削除されます。',
+  millimetres: 'mm',
+  ultrasound: {
+    title: 'エコー',
+    caption: '卵胞の大きさ（mm）',
+    sides: {
+      right: '右',
+      left: '左',
+    },
+    follicles: {
+      right: '右の卵胞',
+      left: '左の卵胞',
+    },
+    addFollicle: {
+      right: '右の卵胞を追加',
+      left: '左の卵胞を追加',
+    },
+    follicleChip: '{{name}} {{size}}mm',
+    size: '大きさ',
+    next: '次へ',
+    removeFollicle: 'この卵胞を削除',
+    smallFollicles: '小さい卵胞',
+    smallFolliclesHint: '数だけ数えたもの',
+    lining: '内膜',
+    follicleCount_other: '卵胞{{count}}個',
+  },
+  lab: {
+    title: '血液検査',
+    other: 'その他',
+    addOther: 'ほかの検査を追加',
+    name: '検査名',
+    value: '結果',
+    unit: '単位',
+    editDetails: '名前と単位',
+    lessThan: '未満',
+    greaterThan: 'より大きい',
+  },
+  semen: {
+    title: '精液検査',
+    removeTitle: '精液検査を削除しますか？',
+    fields: {
+      volumeMl: '精液量',
+      concentrationMPerMl: '精子濃度',
+      motilityPct: '運動率',
+      morphologyPct: '正常形態率',
+    },
+    units: {
+      volumeMl: 'mL',
+      concentrationMPerMl: '百万/mL',
+      motilityPct: '%',
+      morphologyPct: '%',
+    },
+  },
+  costs: {
+    title: '費用',
+    add: '費用をもう1件追加',
+    paidOn: '支払日 {{date}}',
+    remove: 'この費用を削除',
+    removeTitle: 'この費用を削除しますか？',
+  },
+  delete: 'この通院を削除',
+  deleteTitle: 'この通院を削除しますか？',
+  deleteMessage: '検査結果もすべてのスマートフォンから削除されます。元には戻せません。',
+  deleteMessageWithCosts:
+    '検査結果もすべてのスマートフォンから削除されます。費用（{{amount}}）は記録に残ります。',
+};
