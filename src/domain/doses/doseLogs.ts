@@ -1,0 +1,32 @@
+import type { RecordChange } from '../records';
+import type { Dose, DoseState } from './listDoses';
+import { HOUR_MS } from './zonedTime';
+
+const EARLY_THRESHOLD_MS = 2 * HOUR_MS;
+
+/**
+ * Stores the dose's state together with its time and amount, which later edits then leave alone.
+ * It writes every field, so that two partners' logs never merge into a mixture. Undo is `pending`.
+ */
+export function buildLogChange(
+  {
+    id,
+    plan,
+    scheduledAt,
+    dose,
+  }: Pick<Dose, 'id' | 'scheduledAt' | 'dose'> & { plan: { id: string } },
+  state: DoseState,
+  author: { doneBy: string; doneAt: string },
+): RecordChange {
+  const authorFields = state === 'pending' ? { doneBy: null, doneAt: null } : author;
+  return {
+    operation: 'create',
+    recordType: 'doseLog',
+    id,
+    fields: { planId: plan.id, scheduledAt, dose, state, ...authorFields },
+  };
+}
+
+export function isEarly({ scheduledAt }: Dose, now: Date): boolean {
+  return Date.parse(scheduledAt) - now.getTime() > EARLY_THRESHOLD_MS;
+}

@@ -1,0 +1,79 @@
+import { sortBy } from '../collections';
+import type { MedicationPlan, MedicationSchedule } from '../records';
+import { MINUTE_MS, toEpochDay } from './zonedTime';
+
+export type MedicationType = MedicationPlan['type'];
+
+export const MEDICATION_TYPES = [
+  'injection_pen',
+  'injection_syringe',
+  'oral',
+  'vaginal',
+  'nasal',
+  'patch',
+] as const satisfies MedicationType[];
+
+/** What to take and when, without the instant from which it applies. */
+export type Regimen = Pick<
+  MedicationSchedule,
+  'dose' | 'times' | 'startDate' | 'endDate' | 'intervalDays'
+>;
+
+/** The schedules of `plan` in the order that they apply. Of two at one instant, the later write is last. */
+export function listPlanSchedules(
+  plan: Pick<MedicationPlan, 'id'>,
+  schedules: readonly MedicationSchedule[],
+): MedicationSchedule[] {
+  return sortBy(
+    schedules.filter((schedule) => schedule.planId === plan.id),
+    ({ effectiveAt, updatedAt, id }) => `${effectiveAt} ${updatedAt} ${id}`,
+  );
+}
+
+/**
+ * The schedule in effect during the minute of `instant`, or the first if none is yet.
+ * `planSchedules` come from `listPlanSchedules`.
+ */
+export function findScheduleAt(
+  planSchedules: readonly MedicationSchedule[],
+  instant: Date,
+): MedicationSchedule | undefined {
+  const minuteEndMs = (Math.floor(instant.getTime() / MINUTE_MS) + 1) * MINUTE_MS;
+  const effectiveSchedules = planSchedules.filter(
+    ({ effectiveAt }) => Date.parse(effectiveAt) < minuteEndMs,
+  );
+  return effectiveSchedules.at(-1) ?? planSchedules[0];
+}
+
+export function isStop({ times }: Regimen): boolean {
+  return times.length === 0;
+}
+
+export function isOnce({ times, startDate, endDate }: Regimen): boolean {
+  return times.length === 1 && endDate === startDate;
+}
+
+/** The first epoch day, from `epochDay` on, that is a whole number of intervals after the start. */
+export function getFirstDoseDay({ startDate, intervalDays }: Regimen, epochDay: number): number {
+  const startDay = toEpochDay(startDate);
+  return startDay + Math.ceil(Math.max(0, epochDay - startDay) / intervalDays) * intervalDays;
+}
+
+/**
+ * False only if the plan has no dose after `date`, in any zone. It compares strings and converts
+ * nothing, so it rejects years of ended plans cheaply.
+ */
+export function mayHaveDosesAfter(
+  planSchedules: readonly MedicationSchedule[],
+  date: string,
+): boolean {
+  const earlierStops = planSchedules.filter(
+    (schedule) => isStop(schedule) && schedule.effectiveAt < date,
+  );
+  return planSchedules.some(
+    (schedule) =>
+      !isStop(schedule) &&
+      (schedule.endDate ?? date) >= date &&
+      !earlierStops.some((stop) => stop.effectiveAt > schedule.effectiveAt),
+  );
+}
