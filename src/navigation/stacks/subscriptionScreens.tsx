@@ -1,3 +1,8 @@
+import { SubscriptionScreen } from '@screens/subscription/SubscriptionScreen';
 import { MainStack } from './MainStack';
 
-export const subscriptionScreens = <MainStack.Group>{null}</MainStack.Group>;
+export const subscriptionScreens = (
+  <MainStack.Group>
+    <MainStack.Screen name="Subscription" component={SubscriptionScreen} />
+  </MainStack.Group>
+);

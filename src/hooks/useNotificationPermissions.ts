@@ -1,0 +1,29 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useServices } from '@context/ServicesContext';
+import type { NotificationPermissions } from '@services/Notifications';
+import { useAppForeground } from './useAppForeground';
+
+const QUERY_KEY = ['notificationPermissions'];
+
+interface NotificationPermissionsResult {
+  /** Undefined until the system has answered. */
+  permissions: NotificationPermissions | undefined;
+  /** Shows the system's prompt, which appears only while the status is undetermined. */
+  requestPermission: () => void;
+}
+
+/** Reads the permissions again on foreground, because they change in the system's settings. */
+export function useNotificationPermissions(): NotificationPermissionsResult {
+  const { notifications } = useServices();
+  const queryClient = useQueryClient();
+  const { data: permissions, refetch } = useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: () => notifications.getPermissions(),
+  });
+  const { mutate: requestPermission } = useMutation({
+    mutationFn: () => notifications.requestPermission(),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
+  });
+  useAppForeground(() => void refetch({ cancelRefetch: false }));
+  return { permissions, requestPermission };
+}
