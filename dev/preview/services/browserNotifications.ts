@@ -53,7 +53,7 @@ export function cancelNotifications(ids: string[]): void {
 }
 
 export function displayDueNotifications(): void {
-  for (const { triggerAt, ...notification } of notificationStore.getState().scheduled) {
+  for (const { triggerAt, ...notification } of readState().scheduled) {
     if (triggerAt <= Date.now()) {
       cancelNotifications([notification.id]);
       displayNotification(notification);
