@@ -33,7 +33,7 @@ def seed_demo_accounts(connection: Connection, now: datetime) -> None:
     )
 
     patient = Caller(patient_id, _lock_couple_of(connection, patient_id))
-    for result in write_mutations(connection, patient, now, build_history(now)):
+    for result in write_mutations(connection, patient, now, build_history(now, str(patient_id))):
         if result.error:
             raise ValueError(f"A demo record was refused: {result.error.to_body()}")
 
