@@ -1,0 +1,58 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toNumberText } from '@components/form/fieldSchemas';
+import { TextField } from '@components/form/TextField';
+import { Card } from '@components/ui/Card';
+import { IconButton } from '@components/ui/IconButton';
+import { SectionTitle } from '@components/ui/SectionTitle';
+import { SEMEN_FIELDS } from '@domain/visits';
+import type { VisitFormControl } from '../visitForm';
+import { getPreviousValueHint, type VisitHistory } from '../visitHistory';
+
+interface SemenAnalysisCardProps {
+  control: VisitFormControl;
+  index: number;
+  history: VisitHistory;
+  onRemove: () => void;
+}
+
+export function SemenAnalysisCard({
+  control,
+  index,
+  history,
+  onRemove,
+}: SemenAnalysisCardProps): ReactNode {
+  const { t } = useTranslation();
+  const title = t('visits.semen.title');
+  return (
+    <Card>
+      <SectionTitle
+        isInCard
+        title={title}
+        action={
+          <IconButton
+            icon={Trash}
+            variant="plain"
+            accessibilityLabel={t('visits.removeNamed', { name: title })}
+            onPress={onRemove}
+          />
+        }
+      />
+      {SEMEN_FIELDS.map((field) => (
+        <TextField
+          key={field}
+          control={control}
+          name={`semenAnalyses.${index}.${field}`}
+          label={t(`visits.semen.fields.${field}`)}
+          hint={getPreviousValueHint(history, ({ semenAnalyses }) =>
+            toNumberText(semenAnalyses[0]?.[field] ?? null),
+          )}
+          unit={t(`visits.semen.units.${field}`)}
+          inputMode="decimal"
+          isInline
+        />
+      ))}
+    </Card>
+  );
+}
