@@ -15,10 +15,10 @@ export function ReminderBanner(): ReactNode {
   const { notifications } = useServices();
   const showError = useShowError();
   const { permissions, requestPermission } = useNotificationPermissions();
-  const { ownPlans, pushedPlans } = useReminderSources();
+  const { expectsOwnReminders, expectsPushes } = useReminderSources();
   const hasFailed = useHasReminderFailure();
 
-  if (!permissions || ownPlans.length + pushedPlans.length === 0) {
+  if (!permissions || !(expectsOwnReminders || expectsPushes)) {
     return null;
   }
   if (permissions.status !== 'granted') {
@@ -32,7 +32,7 @@ export function ReminderBanner(): ReactNode {
       />
     );
   }
-  if (ownPlans.length === 0) {
+  if (!expectsOwnReminders) {
     return null;
   }
   if (hasFailed) {

@@ -1,0 +1,7 @@
+import type { ApiClient } from '../client';
+
+export const pushTokenService = {
+  async registerPushToken(client: ApiClient, pushToken: string): Promise<void> {
+    await client.put(`/push-tokens/${pushToken}`);
+  },
+};
