@@ -19,8 +19,5 @@ export type InviteRequest = Schemas['InviteRequest'];
 export type JoinRequest = Schemas['JoinRequest'];
 export type BatchRequest = Schemas['BatchRequest'];
 export type BatchResponse = Schemas['BatchResponse'];
-export type BatchMutation = BatchRequest['mutations'][number] & {
-  mutationId?: string | null;
-  baseRevision?: number | null;
-};
+export type BatchMutation = BatchRequest['mutations'][number];
 export type BatchResult = Schemas['MutationResult'];

@@ -81,7 +81,7 @@ function PendingAccount({
   renderPending,
 }: AccountProviderProps & { scheduler: SyncScheduler }): ReactNode {
   const hasFailed = useStore(scheduler.status, (status) => status.lastFailure !== null);
-  return renderPending({ hasFailed, retry: () => scheduler.requestSync() });
+  return renderPending({ hasFailed, retry: () => scheduler.retrySync() });
 }
 
 function CoupleScope({

@@ -1,5 +1,5 @@
+import isEqual from 'fast-deep-equal';
 import { getRecordKey, type RecordIdentity } from '@domain/records';
-import { isEqual } from './isEqual';
 import type { QueuedMutation, RejectedMutation } from './mutations';
 import { QUEUE_GROUPS, REJECTED_GROUPS } from './storageKeys';
 import {

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type { WritableRecords } from '@domain/recordEffects';
 import type {
   RecordIdentity,
@@ -6,7 +7,6 @@ import type {
   RecordType,
   SyncRecord,
 } from '@domain/records';
-import { isEqual } from './isEqual';
 
 /** Null marks a removed record. */
 type Overrides = Map<string, SyncRecord | null>;

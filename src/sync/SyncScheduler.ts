@@ -55,6 +55,12 @@ export class SyncScheduler {
     }
   }
 
+  /** Clears the reported failure, so that the user sees the new attempt. */
+  retrySync(): void {
+    this.status.setState({ lastFailure: null });
+    this.requestSync();
+  }
+
   /** Tries even while offline, because the device's connectivity report can be wrong. */
   syncNow(): Promise<void> {
     clearTimeout(this.timer);

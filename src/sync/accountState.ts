@@ -1,5 +1,5 @@
+import isEqual from 'fast-deep-equal';
 import type { Couple, User } from '@api/types';
-import { isEqual } from './isEqual';
 
 export interface Account {
   user: User;

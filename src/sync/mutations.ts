@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { nanoid } from 'nanoid';
 import type { ApiErrorCode } from '@api/ApiError';
 import { listDescendants } from '@domain/listDescendants';
@@ -13,7 +14,6 @@ import {
   type RecordSource,
   type SyncRecord,
 } from '@domain/records';
-import { isEqual } from './isEqual';
 
 export interface QueuedMutation {
   /** The server applies each id once, which makes a replay safe. */

@@ -1,7 +1,7 @@
+import isEqual from 'fast-deep-equal';
 import type { BatchMutation } from '@api/types';
 import { isActiveCycle, isReferenceTarget } from '@domain/recordEffects';
 import { getFieldValue, getRecordKey, type RecordSource, type SyncRecord } from '@domain/records';
-import { isEqual } from './isEqual';
 import { advancePast, mergeMutation, type QueuedMutation } from './mutations';
 
 export interface PlannedMutation {

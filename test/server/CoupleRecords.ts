@@ -87,10 +87,10 @@ export class CoupleRecords extends RecordTable {
 
   private applyDeletion(write: RecordIdentity & WriteStamp): void {
     const currentRecord = this.getRecord(write.recordType, write.id);
-    if (!currentRecord) {
+    if (this.tombstones.has(getRecordKey(write))) {
       return;
     }
-    const records = [currentRecord, ...listDescendants(write, this.getRecords)];
+    const records = currentRecord ? [currentRecord, ...listDescendants(write, this.getRecords)] : [];
     if (records.some((record) => isStale(write, record))) {
       throw new HttpError('stale_write', { currentRecord });
     }

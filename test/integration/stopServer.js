@@ -1,0 +1,8 @@
+const { once } = require('node:events');
+
+module.exports = async function stopServer() {
+  const server = globalThis.integrationServer;
+  if (server.kill()) {
+    await once(server, 'exit');
+  }
+};
