@@ -1,0 +1,122 @@
+import { sortBy } from '@domain/collections';
+import { NIGHT_END_TIME } from '@domain/doses/doseAgenda';
+import type { Dose } from '@domain/doses/listDoses';
+import { isOnce, isStop, type Regimen } from '@domain/doses/schedules';
+import { toEpochDay, toWallClock } from '@domain/doses/zonedTime';
+import { formatDate, formatTime, joinDetails } from './format';
+import { i18n } from './i18n';
+
+/** The phone's time and zone. */
+export interface PhoneClock {
+  now: Date;
+  timeZone: string;
+}
+
+type TimedDose = Pick<Dose, 'scheduledAt'> & { plan: { timeZone: string } };
+
+const RELATIVE_DAY_KEYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
+
+/** For example, "150 IU every day at 21:00". */
+export function getScheduleSummary(regimen: Regimen): string {
+  if (isStop(regimen)) {
+    return i18n.t('medicines.schedule.stopped');
+  }
+  const summary = `${regimen.dose} ${getRepetitionText(regimen)}`.trim();
+  return regimen.dose ? summary : summary.charAt(0).toUpperCase() + summary.slice(1);
+}
+
+function getRepetitionText(regimen: Regimen): string {
+  const times = sortBy(regimen.times, ({ time }) => time)
+    .map(({ time }) => formatTime(time))
+    .join(i18n.t('medicines.schedule.timeSeparator'));
+  if (isOnce(regimen)) {
+    const date = formatDate(regimen.startDate, 'monthDay');
+    return i18n.t('medicines.schedule.once', { date, times });
+  }
+  return regimen.intervalDays === 1
+    ? i18n.t('medicines.schedule.daily', { times })
+    : i18n.t('medicines.schedule.interval', { days: regimen.intervalDays, times });
+}
+
+export function getDoseTitle({ plan, dose }: Pick<Dose, 'plan' | 'dose'>): string {
+  return `${plan.name} ${dose}`.trim();
+}
+
+/** The time in the plan's zone. If the phone's clock differs, it names the zone and adds that time. */
+export function getDoseTimeText({ scheduledAt, plan }: TimedDose, timeZone: string): string {
+  const time = formatTime(toWallClock(scheduledAt, plan.timeZone).time);
+  if (!isInOtherZone({ scheduledAt, plan }, timeZone)) {
+    return time;
+  }
+  const city = plan.timeZone.replace(/.*\//, '').replace(/_/g, ' ');
+  return i18n.t('medicines.time.withLocal', {
+    time:
+      plan.timeZone === 'Asia/Tokyo'
+        ? i18n.t('medicines.time.japan', { time })
+        : i18n.t('medicines.time.zoned', { time, city }),
+    localTime: formatTime(toWallClock(scheduledAt, timeZone).time),
+  });
+}
+
+/** The day and the time, such as "Yesterday 8:00". `omitsToday` suits a list of today's doses. */
+export function getDoseDateTimeText(
+  dose: TimedDose,
+  clock: PhoneClock,
+  { omitsToday = false } = {},
+): string {
+  const dayText = getDoseDayText(dose, clock);
+  const timeText = getDoseTimeText(dose, clock.timeZone);
+  return omitsToday && dayText === i18n.t('common.today') ? timeText : `${dayText} ${timeText}`;
+}
+
+/** A dose in another zone always gets its date, since "today" would depend on the zone. */
+function getDoseDayText(dose: TimedDose, { now, timeZone }: PhoneClock): string {
+  const { date, time } = toWallClock(dose.scheduledAt, dose.plan.timeZone);
+  if (isInOtherZone(dose, timeZone)) {
+    return formatDate(date, 'monthDay');
+  }
+  const current = toWallClock(now, timeZone);
+  const dayOffset = toEpochDay(date) - toEpochDay(current.date);
+  if (time < NIGHT_END_TIME && dayOffset === (current.time < NIGHT_END_TIME ? 0 : 1)) {
+    return i18n.t('medicines.time.tonight');
+  }
+  const key = RELATIVE_DAY_KEYS[dayOffset + 1];
+  const isCurrentYear = date.slice(0, 4) === current.date.slice(0, 4);
+  return key ? i18n.t(key) : formatDate(date, isCurrentYear ? 'weekday' : 'full');
+}
+
+function isInOtherZone({ scheduledAt, plan }: TimedDose, timeZone: string): boolean {
+  const planClock = toWallClock(scheduledAt, plan.timeZone);
+  const phoneClock = toWallClock(scheduledAt, timeZone);
+  return planClock.time !== phoneClock.time || planClock.date !== phoneClock.date;
+}
+
+/** What changed since the dose before, or an empty string. */
+export function getDoseChangeText({ previousDose, previousTime }: Dose): string {
+  return joinDetails([
+    previousDose && i18n.t('medicines.dose.newDose', { dose: previousDose }),
+    previousTime && i18n.t('medicines.dose.newTime', { time: formatTime(previousTime) }),
+  ]);
+}
+
+/** For example, "Done by Ren at 8:04". The date appears when it is not the dose's own. */
+export function getDoseStateText(
+  { state, doneAt, doneBy, date, plan }: Dose,
+  userId: string,
+  members: readonly { id: string; displayName: string | null }[],
+): string {
+  const stateText = i18n.t(`medicines.dose.states.${state}`);
+  if (doneAt === null || state === 'pending') {
+    return stateText;
+  }
+  const logged = toWallClock(doneAt, plan.timeZone);
+  const dateText = logged.date === date ? '' : formatDate(logged.date, 'monthDay');
+  const values = { state: stateText, time: `${dateText} ${formatTime(logged.time)}`.trim() };
+  if (doneBy === userId) {
+    return i18n.t('medicines.dose.loggedByYou', values);
+  }
+  const name = members.find((member) => member.id === doneBy)?.displayName;
+  return name
+    ? i18n.t('medicines.dose.loggedBy', { ...values, name })
+    : i18n.t('medicines.dose.loggedAt', values);
+}
