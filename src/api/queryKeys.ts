@@ -3,4 +3,7 @@ import type { RecordType } from '@domain/records';
 export const queryKeys = {
   records: (recordType: RecordType) => ['records', recordType] as const,
   invitePreview: (code: string | null) => ['invitePreview', code] as const,
+  notificationPermissions: ['notificationPermissions'] as const,
+  pushToken: ['pushToken'] as const,
+  reminderFailure: ['reminderFailure'] as const,
 };

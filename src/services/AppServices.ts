@@ -93,6 +93,7 @@ export interface Clock {
 /** The part of a Socket.IO client that the app uses. */
 export interface ServerSocket {
   on(eventName: string, listener: (...payload: never[]) => void): unknown;
+  off(eventName: string, listener: (...payload: never[]) => void): unknown;
   connect(): unknown;
   disconnect(): unknown;
 }

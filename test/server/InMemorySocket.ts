@@ -2,7 +2,7 @@ import type { ServerSocket } from '@services/AppServices';
 
 /** Connected after `connect` while `canConnect` holds. Events arrive asynchronously. */
 export class InMemorySocket implements ServerSocket {
-  private readonly listeners: { eventName: string; listener: (...payload: never[]) => void }[] = [];
+  private listeners: { eventName: string; listener: (...payload: never[]) => void }[] = [];
   private isActive = false;
   private isConnected = false;
 
@@ -13,6 +13,12 @@ export class InMemorySocket implements ServerSocket {
 
   on(eventName: string, listener: (...payload: never[]) => void): void {
     this.listeners.push({ eventName, listener });
+  }
+
+  off(eventName: string, listener: (...payload: never[]) => void): void {
+    this.listeners = this.listeners.filter(
+      (entry) => entry.eventName !== eventName || entry.listener !== listener,
+    );
   }
 
   connect(): void {

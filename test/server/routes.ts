@@ -41,6 +41,7 @@ export function routeRequest(state: ServerState, request: HttpRequest): unknown 
   const target = { recordType: parameter as RecordType, id };
   const route = path
     .replace(/^\/invites\/[^/]+/, '/invites/:code')
+    .replace(/^\/push-tokens\/.+/, '/push-tokens/:id')
     .replace(/^\/records\/.+\/.+/, '/records/:type/:id');
 
   switch (`${method} ${route}`) {
@@ -83,6 +84,8 @@ export function routeRequest(state: ServerState, request: HttpRequest): unknown 
     case 'POST /couple/hand-over':
       state.handOverPatientRole(user);
       return state.getCouple(user);
+    case 'PUT /push-tokens/:id':
+      return;
     default:
       throw new HttpError('not_found');
   }
