@@ -38,8 +38,7 @@ export function useRelayedPushes(): void {
       if (isMounted) {
         showPush(push).then(
           () => acknowledge(),
-          (error: unknown) =>
-            crashReporter.recordError(new Error('Showing a push failed.', { cause: error })),
+          (error: Error) => crashReporter.recordError(error),
         );
       }
     });

@@ -46,9 +46,10 @@ export function useScheduledReminders(ownPlans: readonly MedicationPlan[]): void
       setHasFailed(false);
     } catch (error) {
       setHasFailed(true);
-      services.crashReporter.recordError(
-        new Error('Reconciling reminders failed.', { cause: error }),
-      );
+      // iOS can refuse to schedule without the permission, which the banner already reports.
+      if (error instanceof Error && permissions?.status === 'granted') {
+        services.crashReporter.recordError(error);
+      }
     }
   }
 
