@@ -21,7 +21,7 @@ CODES_BY_STATUS = {
 
 def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(ApiError, build_error_response)
-    app.register_error_handler(HTTPError, _handle_input_error)
+    app.error_processor(_handle_apiflask_error)
     app.register_error_handler(HTTPException, _handle_http_exception)
     app.register_error_handler(Exception, _handle_unexpected_error)
 
@@ -35,11 +35,11 @@ def build_error_response(error: ApiError) -> Response:
     )
 
 
-def _handle_input_error(error: HTTPError) -> Response:
-    """APIFlask's `@input` wraps pydantic's error in an `HTTPError`."""
+def _handle_apiflask_error(error: HTTPError) -> Response:
+    """APIFlask refuses a request for invalid input, or for a missing bearer token."""
     if isinstance(error.__cause__, ValidationError):
         return build_error_response(ApiError.from_validation_error(error.__cause__))
-    return _handle_unexpected_error(error)
+    return build_error_response(ApiError(ErrorCode.UNAUTHORIZED))
 
 
 def _handle_http_exception(error: HTTPException) -> Response:

@@ -2,6 +2,7 @@
 
 import sys
 
+from gunicorn.arbiter import Arbiter
 from pydantic import ValidationError
 
 from tomoni.app import create_app
@@ -17,7 +18,9 @@ def load_config() -> ProductionConfig:
         return ProductionConfig()
     except ValidationError as error:
         problems = [f"{str(issue['loc'][0]).upper()}: {issue['msg']}" for issue in error.errors()]
-        sys.exit(f"Invalid settings. {'; '.join(problems)}")
+        sys.stderr.write(f"Invalid settings. {'; '.join(problems)}\n")
+        # gunicorn restarts a worker that exits with any other status.
+        sys.exit(Arbiter.APP_LOAD_ERROR)
 
 
 configure_logging()

@@ -51,7 +51,13 @@ RESPONSES: dict[int, Any] = {
 @blueprint.doc(responses=RESPONSES)
 def render_join_page(code: str) -> Response:
     """Return a page, in the browser's language, that opens the invite in the app."""
-    language = request.accept_languages.best_match(TEXTS, default="en")
+    language = _choose_language()
     invite_code = normalize_invite_code(code)
     html = render_template("join.html", language=language, text=TEXTS[language], code=invite_code)
     return Response(html, status=200 if invite_code else 404, headers=HEADERS)
+
+
+def _choose_language() -> str:
+    """Werkzeug's `best_match` would prefer a low-ranked `en` to a first-ranked `ja-JP`."""
+    preferred_languages = (tag.lower().partition("-")[0] for tag, _ in request.accept_languages)
+    return next((language for language in preferred_languages if language in TEXTS), "en")

@@ -27,7 +27,7 @@ blueprint = Blueprint("commands", __name__, cli_group=None)
 
 @blueprint.cli.command("clean-up")
 def delete_expired_rows() -> None:
-    """Delete expired sign-in codes, invites, mutation receipts, rate-limit counters and sessions."""
+    """Delete every row that has expired."""
     services = get_services()
     now = services.clock()
     deletions = (

@@ -26,8 +26,9 @@ def load_descendants(
                 reference.column == any_(literal(parent_ids, ARRAY(Text))),
             )
         ).all()
-        for child_id, *version in children:
-            descendants[RecordKey(reference.source, child_id)] = Version(*version)
+        for child in children:
+            version = Version(child.revision, child.updated_at, child.updated_by)
+            descendants[RecordKey(reference.source, child.id)] = version
         if children:
             child_ids = [child.id for child in children]
             descendants |= load_descendants(connection, couple_id, reference.source, child_ids)

@@ -1,0 +1,1 @@
+"""Tests of the production entry point, served by gunicorn in another process."""
