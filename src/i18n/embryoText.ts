@@ -2,7 +2,13 @@ import type { Embryo, IvfRecord, PregnancyTest } from '@domain/records';
 import { formatNumber, joinDetails } from './format';
 import { i18n } from './i18n';
 
-export function getEmbryoDescription({ day, stage }: Pick<Embryo, 'day' | 'stage'>): string {
+export function getEmbryoDescription({
+  day,
+  stage,
+}: {
+  day: number | string;
+  stage: Embryo['stage'];
+}): string {
   return i18n.t('embryos.description', { day, stage: i18n.t(`embryos.stageNames.${stage}`) });
 }
 

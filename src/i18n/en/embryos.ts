@@ -40,7 +40,6 @@ export const embryos = {
     message: 'Egg retrievals and transfers are recorded in a cycle whose step is IVF / ICSI.',
   },
   summary: {
-    scheduled: 'Scheduled',
     retrieved: '{{count}} retrieved',
     mature: '{{count}} mature',
     fertilised: '{{count}} fertilised',
@@ -118,7 +117,5 @@ export const embryos = {
     deleteScheduled: 'Delete this scheduled transfer',
     deleteScheduledTitle: 'Delete this scheduled transfer?',
     daysSince: 'BT{{count}}',
-    daysSinceLabel_one: '{{count}} day since transfer',
-    daysSinceLabel_other: '{{count}} days since transfer',
   },
 } as const;

@@ -42,7 +42,6 @@ export const embryos: Translation<typeof english> = {
     message: '採卵と移植は、治療ステップが「体外受精」の周期に記録します。',
   },
   summary: {
-    scheduled: '予定',
     retrieved: '採卵 {{count}}個',
     mature: '成熟卵 {{count}}個',
     fertilised: '受精 {{count}}個',
@@ -116,6 +115,5 @@ export const embryos: Translation<typeof english> = {
     deleteScheduled: 'この移植の予定を削除',
     deleteScheduledTitle: 'この移植の予定を削除しますか？',
     daysSince: 'BT{{count}}',
-    daysSinceLabel_other: '移植から{{count}}日',
   },
 };

@@ -1,3 +1,8 @@
+import { CalendarEventEditorScreen } from '@screens/calendar/CalendarEventEditorScreen';
 import { MainStack } from './MainStack';
 
-export const calendarScreens = <MainStack.Group>{null}</MainStack.Group>;
+export const calendarScreens = (
+  <MainStack.Group>
+    <MainStack.Screen name="CalendarEventEditor" component={CalendarEventEditorScreen} />
+  </MainStack.Group>
+);

@@ -1,8 +1,68 @@
-import type { ReactNode } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabPage } from '@components/TabPage';
+import { Chip } from '@components/ui/Chip';
+import { IconButton } from '@components/ui/IconButton';
+import { useCalendarItems } from '@hooks/queries/useCalendarItems';
+import { useDoses } from '@hooks/queries/useDoses';
+import { useRecords } from '@hooks/queries/useRecords';
+import { useCurrentDate } from '@hooks/useNow';
+import { findCycleOnDate, getMonthRange } from './calendarDates';
+import { AddToDaySheet } from './components/AddToDaySheet';
+import { DayAgenda } from './components/DayAgenda';
+import { MonthCard } from './components/MonthCard';
+import { buildDayMarkers } from './dayMarkers';
 
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
-  return <TabPage title={t('common.tabs.Calendar')} />;
+  const currentDate = useCurrentDate();
+  // Null follows the current date across midnight.
+  const [pickedDate, setPickedDate] = useState<string | null>(null);
+  const [isAddSheetVisible, setIsAddSheetVisible] = useState(false);
+  const selectedDate = pickedDate ?? currentDate;
+  const cycle = findCycleOnDate(useRecords('cycle'), selectedDate);
+  const { startDate, endDate } = getMonthRange(selectedDate);
+  const doses = useDoses({ startDate, endDate });
+  const allItems = useCalendarItems();
+  const items = useMemo(
+    () => allItems.filter(({ date }) => date >= startDate && date <= endDate),
+    [allItems, startDate, endDate],
+  );
+  const markersByDate = useMemo(() => buildDayMarkers(items, doses), [items, doses]);
+
+  const headerActions = (
+    <>
+      <Chip label={t('common.today')} onPress={() => setPickedDate(null)} />
+      <IconButton
+        icon={Plus}
+        accessibilityLabel={t('calendar.add.label')}
+        onPress={() => setIsAddSheetVisible(true)}
+      />
+    </>
+  );
+  return (
+    <TabPage title={t('common.tabs.Calendar')} headerActions={headerActions}>
+      <MonthCard
+        selectedDate={selectedDate}
+        currentDate={currentDate}
+        markersByDate={markersByDate}
+        onSelectDate={setPickedDate}
+      />
+      <DayAgenda
+        date={selectedDate}
+        cycle={cycle}
+        items={items.filter(({ date }) => date === selectedDate)}
+        doses={doses.filter(({ date }) => date === selectedDate)}
+        onAdd={() => setIsAddSheetVisible(true)}
+      />
+      {isAddSheetVisible && (
+        <AddToDaySheet
+          date={selectedDate}
+          cycle={cycle}
+          onClose={() => setIsAddSheetVisible(false)}
+        />
+      )}
+    </TabPage>
+  );
 }

@@ -12,12 +12,15 @@ import { countDaysBetween } from '@domain/dates';
 import type { Cycle } from '@domain/records';
 import { useCurrentDate } from '@hooks/useNow';
 import { getCycleTitle } from '@i18n/cycleText';
+import { useTransferProgress } from '../useTransferProgress';
 import { CycleDayGauge } from './CycleDayGauge';
+import { NextEventSummary } from './NextEventSummary';
 
 export function ActiveCycleCard({ cycle }: { cycle: Cycle }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const currentDate = useCurrentDate();
+  const progress = useTransferProgress(cycle);
   return (
     <Touchable
       accessibilityHint={t('cycles.editor.title')}
@@ -31,10 +34,23 @@ export function ActiveCycleCard({ cycle }: { cycle: Cycle }): ReactNode {
           <VStack grow gap="sm">
             <HStack gap="xs" wrap>
               <Pill label={t(`cycles.steps.${cycle.step}`)} />
+              {progress && (
+                <Pill
+                  tone="transfer"
+                  label={t('embryos.transfer.daysSince', { count: progress.daysSinceTransfer })}
+                />
+              )}
+              {progress?.gestationalAge && (
+                <Pill
+                  tone="neutral"
+                  label={t('pregnancyTests.gestationalAge', { ...progress.gestationalAge })}
+                />
+              )}
             </HStack>
             <AppText variant="heading" numberOfLines={2}>
               {getCycleTitle(cycle)}
             </AppText>
+            <NextEventSummary />
             <UnsentLabel recordType="cycle" id={cycle.id} />
           </VStack>
         </HStack>

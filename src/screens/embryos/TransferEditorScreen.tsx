@@ -1,0 +1,107 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DateAndTimeFields } from '@components/form/DateAndTimeFields';
+import { DateTimeField } from '@components/form/DateTimeField';
+import { DeleteRecordRow } from '@components/form/DeleteRecordRow';
+import { EditorPage } from '@components/form/EditorPage';
+import { SelectField } from '@components/form/SelectField';
+import { useEditor } from '@components/form/useEditor';
+import { MissingRecordPage } from '@components/MissingRecordPage';
+import { AppText } from '@components/ui/AppText';
+import { buildUndoTransferChanges, sortEmbryos } from '@domain/embryos';
+import { useCycles } from '@hooks/queries/useCycles';
+import { useCurrentDate } from '@hooks/useNow';
+import { getCycleDayText, getCycleOption } from '@i18n/cycleText';
+import type { MainScreenProps } from '@navigation/types';
+import { IvfCycleRequiredPage } from '@screens/ivf/components/IvfCycleRequiredPage';
+import { EmbryoPicker } from './components/EmbryoPicker';
+import { UndoTransferRow } from './components/UndoTransferRow';
+import {
+  buildTransferFormChanges,
+  isSelectable,
+  recordedTransferFormSchema,
+  transferFormSchema,
+  type TransferFormValues,
+} from './transferForm';
+import { useEditedTransfer } from './useEditedTransfer';
+
+export function TransferEditorScreen({
+  route: { params },
+}: MainScreenProps<'TransferEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const currentDate = useCurrentDate();
+  const { defaultCycleId, isDeleted, isMissing, ...records } = useEditedTransfer(params);
+  const { transfer, event } = records;
+  const stored = transfer ?? event;
+  // A stored transfer stays editable after its cycle changes to another step.
+  const cycles = useCycles().filter(({ id, step }) => step === 'ivf' || id === stored?.cycleId);
+  const embryos = sortEmbryos(records.embryos.filter((embryo) => isSelectable(embryo, transfer)));
+  const pickedEmbryos = transfer?.embryos ?? embryos.filter(({ id }) => id === params.embryoId);
+  const values: TransferFormValues = {
+    cycleId: stored?.cycleId ?? cycles.find(({ id }) => id === defaultCycleId)?.id ?? null,
+    date: stored?.date ?? params.date ?? currentDate,
+    time: event?.time ?? null,
+    embryoIds: pickedEmbryos.map(({ id }) => id).sort(),
+  };
+  const editor = useEditor({
+    schema: transfer ? recordedTransferFormSchema : transferFormSchema,
+    values,
+    records: transfer?.embryos ?? (event ? [event] : []),
+    buildChanges: (output) => buildTransferFormChanges(output, records),
+  });
+  const { control } = editor.form;
+  const [cycleId, date, embryoIds] = useWatch({ control, name: ['cycleId', 'date', 'embryoIds'] });
+  const cycle = cycles.find(({ id }) => id === cycleId);
+  const isScheduling = !transfer && embryoIds.length === 0;
+
+  const title = t('embryos.transfer.title');
+  const dateProps = { control, name: 'date', label: t('embryos.transfer.date') } as const;
+  if (isMissing) {
+    return <MissingRecordPage title={title} />;
+  }
+  if (cycles.length === 0 && !stored) {
+    return <IvfCycleRequiredPage title={title} />;
+  }
+  return (
+    <EditorPage
+      editor={editor}
+      title={title}
+      subtitle={cycle && getCycleDayText(cycle, date)}
+      saveLabel={t(isScheduling ? 'embryos.transfer.schedule' : 'embryos.transfer.save')}
+      isDeleted={isDeleted}>
+      {isScheduling ? (
+        <DateAndTimeFields {...dateProps} timeName="time" />
+      ) : (
+        <DateTimeField {...dateProps} mode="date" />
+      )}
+      <SelectField
+        control={control}
+        name="cycleId"
+        label={t('cycles.cycle')}
+        options={cycles.map(getCycleOption)}
+      />
+      <EmbryoPicker control={control} embryos={embryos} />
+      {isScheduling && embryos.length > 0 && (
+        <AppText variant="caption" color="textTertiary">
+          {t('embryos.transfer.scheduleHint')}
+        </AppText>
+      )}
+      {transfer && (
+        <UndoTransferRow
+          onUndo={() =>
+            editor.saveAndClose(buildUndoTransferChanges(transfer.embryos, records.ivfRecords))
+          }
+        />
+      )}
+      {event && (
+        <DeleteRecordRow
+          editor={editor}
+          record={event}
+          label={t('embryos.transfer.deleteScheduled')}
+          confirmation={{ title: t('embryos.transfer.deleteScheduledTitle') }}
+        />
+      )}
+    </EditorPage>
+  );
+}
