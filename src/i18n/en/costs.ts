@@ -25,7 +25,6 @@ export const costs = {
   dateHint: 'This decides the tax year.',
   recipient: 'Who was treated',
   cycleHint: 'Leave it empty for first tests or embryo storage.',
-  coveredBy: 'Covered by',
   delete: 'Delete this cost',
   deleteTitle: 'Delete this cost?',
   count_one: '{{count}} cost',

@@ -1,5 +1,6 @@
 export const money = {
   add: 'Add a cost or claim',
+  addFirstCost: 'Add your first cost',
   addSheet: {
     title: 'What do you want to add?',
     cost: 'Cost',
@@ -13,11 +14,9 @@ export const money = {
     received: 'Received',
     activeCycle: 'This cycle',
     negativeNote: 'You’ve received more than the costs recorded here. Some costs may be missing.',
-    pending: '{{amount}} more expected from claims',
   },
   chart: {
     title: 'By cycle',
-    hint: 'Swipe for earlier cycles',
   },
   emptyTitle: 'See what treatment really costs',
   emptyMessage:
@@ -25,9 +24,7 @@ export const money = {
   deduction: {
     title: 'Deduction list',
     year: '{{year}}',
-    yearLabel: 'Year',
     total: 'Total for {{year}}',
-    costs: 'Costs',
     emptyTitle: 'No costs in {{year}}',
     emptyMessage: 'Each cost appears here in the year you paid it.',
     reimbursed: '{{amount}} reimbursed',
@@ -50,6 +47,18 @@ export const money = {
       costs: 'The estimate is waiting for “{{name}}”. Choose the costs it covers.',
       amount: 'The estimate is waiting for “{{name}}”. Enter its amount.',
     },
+  },
+  csv: {
+    date: 'Date',
+    payee: 'Payee',
+    amount: 'Amount (yen)',
+    category: 'Category',
+    recipient: 'Who was treated',
+    deductible: 'Deductible',
+    note: 'Note',
+    yes: 'Yes',
+    no: 'No',
+    total: 'Total',
   },
   export: {
     open: 'Share as CSV',

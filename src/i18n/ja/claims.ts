@@ -44,9 +44,7 @@ export const claims: Translation<typeof english> = {
     hint: '医療費控除では、給付の対象になった費用からだけ差し引きます。',
     cycleShortcut: 'この周期のすべて',
     selectGroup: 'すべて選択',
-    clearGroup: '選択を解除',
     selectGroupLabel: '{{title}}をすべて選択',
-    clearGroupLabel: '{{title}}の選択を解除',
     none: '未選択',
     search: '支払先、メモ、金額で検索',
     noMatchTitle: '見つかりませんでした',
@@ -55,7 +53,7 @@ export const claims: Translation<typeof english> = {
     tooMany: '選べる費用は{{max}}件までです。',
   },
   showAll: '{{count}}件の申請をすべて表示',
-  listTitle: '助成金・給付金',
+  showFewer: '表示を減らす',
   delete: 'この申請を削除',
   deleteTitle: 'この申請を削除しますか？',
 };

@@ -28,7 +28,6 @@ export const costs: Translation<typeof english> = {
   dateHint: '医療費控除は、支払った日の年で計算します。',
   recipient: '医療を受けた人',
   cycleHint: '初期検査や凍結胚の保管料などは、周期なしで記録できます。',
-  coveredBy: 'この費用が対象の申請',
   delete: 'この費用を削除',
   deleteTitle: 'この費用を削除しますか？',
   count_other: '{{count}}件',

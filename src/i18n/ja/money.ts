@@ -3,6 +3,7 @@ import type { Translation } from '../Translation';
 
 export const money: Translation<typeof english> = {
   add: '費用・申請を追加',
+  addFirstCost: '最初の費用を追加',
   addSheet: {
     title: '追加するもの',
     cost: '費用',
@@ -17,11 +18,9 @@ export const money: Translation<typeof english> = {
     activeCycle: 'この周期',
     negativeNote:
       '受け取った金額が、記録した費用を上回っています。未記録の費用がないかご確認ください。',
-    pending: '申請分で、あと{{amount}}を受け取る見込み',
   },
   chart: {
     title: '周期別',
-    hint: 'スワイプで以前の周期を表示',
   },
   emptyTitle: '治療にかかったお金を、ふたりで',
   emptyMessage:
@@ -29,9 +28,7 @@ export const money: Translation<typeof english> = {
   deduction: {
     title: '医療費控除の一覧',
     year: '{{year}}年',
-    yearLabel: '年',
     total: '{{year}}年の合計',
-    costs: '費用の明細',
     emptyTitle: '{{year}}年の費用はありません',
     emptyMessage: '費用は、支払った年の一覧に表示されます。',
     reimbursed: '補填 {{amount}}',
@@ -54,6 +51,18 @@ export const money: Translation<typeof english> = {
       costs: '「{{name}}」の対象の費用を選ぶと、目安を計算できます。',
       amount: '「{{name}}」の金額を入力すると、目安を計算できます。',
     },
+  },
+  csv: {
+    date: '支払日',
+    payee: '支払先',
+    amount: '金額（円）',
+    category: '種類',
+    recipient: '医療を受けた人',
+    deductible: '控除の対象',
+    note: 'メモ',
+    yes: '対象',
+    no: '対象外',
+    total: '合計',
   },
   export: {
     open: 'CSVで共有',

@@ -36,6 +36,7 @@ export function CostEditorScreen({ route: { params } }: MainScreenProps<'CostEdi
       buildSaveChanges('cost', cost, { ...fields, visitId: cost?.visitId ?? null }),
   });
   const { control, watch } = editor.form;
+  const category = watch('category');
 
   if (isMissing) {
     return <MissingRecordPage title={t('costs.title')} />;
@@ -58,10 +59,11 @@ export function CostEditorScreen({ route: { params } }: MainScreenProps<'CostEdi
         control={control}
         name="category"
         label={t('costs.category')}
+        hint={category === 'transport' ? t('costs.transportHint') : undefined}
         layout="row"
         options={COST_CATEGORIES.map((value) => ({ value, label: t(`costs.categories.${value}`) }))}
       />
-      {watch('category') === 'other' && (
+      {category === 'other' && (
         <ChoiceField
           control={control}
           name="isDeductible"
@@ -81,9 +83,15 @@ export function CostEditorScreen({ route: { params } }: MainScreenProps<'CostEdi
         placeholder={t('costs.payeePlaceholder')}
         suggestions={payees}
       />
-      <DateTimeField control={control} name="date" mode="date" label={t('costs.date')} />
+      <DateTimeField
+        control={control}
+        name="date"
+        mode="date"
+        label={t('costs.date')}
+        hint={t('costs.dateHint')}
+      />
       <RoleField control={control} name="recipientRole" label={t('costs.recipient')} />
-      <CycleField control={control} name="cycleId" isOptional />
+      <CycleField control={control} name="cycleId" hint={t('costs.cycleHint')} isOptional />
       <TextField control={control} name="note" label={t('common.note')} multiline />
       {cost && (
         <DeleteRecordRow

@@ -1,0 +1,60 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Landmark from 'lucide-react-native/icons/landmark';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@components/ui/Notice';
+import { Row } from '@components/ui/Row';
+import { RowGroup } from '@components/ui/RowGroup';
+import { Sheet } from '@components/ui/Sheet';
+import { useServices } from '@context/ServicesContext';
+import { useShowToast } from '@context/ToastProvider';
+import type { DeductionYear } from '@domain/deduction';
+import { useRoleNames } from '@hooks/queries/useMembers';
+import { buildListFile, buildTaxFormFile, type FileBuilder } from '../deductionFiles';
+
+interface ExportSheetProps {
+  deduction: DeductionYear;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function ExportSheet({ deduction, isVisible, onClose }: ExportSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const roleNames = useRoleNames();
+  const showToast = useShowToast();
+
+  function shareFile(buildFile: FileBuilder): void {
+    onClose();
+    sharing
+      .shareFile(buildFile(deduction, roleNames))
+      .catch(() => showToast({ tone: 'error', message: t('money.export.failed') }));
+  }
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={t('money.export.title', { year: deduction.year })}
+      onClose={onClose}>
+      <RowGroup>
+        <Row
+          icon={FileSpreadsheet}
+          title={t('money.export.list')}
+          detail={t('money.export.listDetail')}
+          onPress={() => shareFile(buildListFile)}
+        />
+        <Row
+          icon={Landmark}
+          title={t('money.export.form')}
+          detail={t('money.export.formDetail')}
+          onPress={() => shareFile(buildTaxFormFile)}
+        />
+      </RowGroup>
+      {deduction.incompleteClaims.length > 0 && (
+        <Notice tone="warning" icon={TriangleAlert} message={t('money.export.incomplete')} />
+      )}
+      {deduction.isEstimate && <Notice message={t('money.export.estimated')} />}
+    </Sheet>
+  );
+}
