@@ -1,6 +1,7 @@
 """gunicorn reads this file from the working directory. WEB_CONCURRENCY sets the worker count."""
 
 import logging
+import signal
 
 from gunicorn.arbiter import Arbiter
 from gunicorn.workers.base import Worker
@@ -36,3 +37,6 @@ def post_worker_init(_worker: Worker) -> None:
     from psycogreen.gevent import patch_psycopg  # noqa: PLC0415
 
     patch_psycopg()
+    # Ctrl-C reaches the whole process group. The arbiter then stops its workers itself, and a
+    # second signal would interrupt their exit.
+    signal.signal(signal.SIGINT, signal.SIG_IGN)
