@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ConfirmProvider } from '@context/ConfirmProvider';
 import { useNavigationTheme } from '@theme/useNavigationTheme';
@@ -13,11 +13,14 @@ import { moneyScreens } from './stacks/moneyScreens';
 import { subscriptionScreens } from './stacks/subscriptionScreens';
 import { visitScreens } from './stacks/visitScreens';
 import { TabNavigator } from './TabNavigator';
-import { useInviteLinking } from './useInviteLinking';
+import type { MainStackParamList } from './types';
 
-export function MainNavigator(): ReactNode {
+export interface MainNavigatorProps {
+  linking: LinkingOptions<MainStackParamList>;
+}
+
+export function MainNavigator({ linking }: MainNavigatorProps): ReactNode {
   const theme = useNavigationTheme();
-  const linking = useInviteLinking();
   return (
     <NavigationContainer ref={navigationRef} theme={theme} linking={linking}>
       <ConfirmProvider>

@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 import { createStylesHook } from '@theme/createStylesHook';
 import { radius, spacing, typography } from '@theme/tokens';
 import { useTheme } from '@theme/useTheme';
@@ -65,3 +65,11 @@ export const useInputStyles = createStylesHook(({ colors }) => ({
   multiline: { minHeight: 88, textAlignVertical: 'top' },
   unit: { marginRight: spacing.md },
 }));
+
+/** For a sign-in or invite code. */
+export const codeInputStyle: TextStyle = {
+  fontSize: typography.title.fontSize,
+  fontWeight: '700',
+  letterSpacing: 4,
+  textAlign: 'center',
+};

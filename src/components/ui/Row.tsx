@@ -14,6 +14,8 @@ interface RowProps {
   title: string;
   detail?: string;
   icon?: LucideIcon;
+  /** Replaces the icon's tile. */
+  leading?: ReactNode;
   /** The tile's colour. `error` also colours the title, for a destructive row. */
   tone?: Tone;
   /** Shown under the detail line. */
@@ -27,6 +29,7 @@ export function Row({
   title,
   detail,
   icon,
+  leading,
   tone,
   footnote,
   trailing,
@@ -35,7 +38,7 @@ export function Row({
   const { colors } = useTheme();
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <VStack grow>
         <AppText variant="bodyStrong" color={tone === 'error' ? 'error' : 'text'}>
           {title}

@@ -25,3 +25,8 @@ export function useRoleNames(): Record<Role, string> {
     partner: partner?.displayName ?? t('common.roles.partner'),
   };
 }
+
+export function usePartnerName(): string {
+  const { t } = useTranslation();
+  return usePartner()?.displayName ?? t('common.roles.partner');
+}

@@ -15,6 +15,7 @@ export const common = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
+  shareFailed: 'Couldn’t open the share sheet. Please try again.',
   separator: ' · ',
   clearField: 'Clear {{label}}',
   increase: 'Increase {{label}}',

@@ -1,4 +1,31 @@
 import type { account as english } from '../en/account';
 import type { Translation } from '../Translation';
 
-export const account: Translation<typeof english> = {};
+export const account: Translation<typeof english> = {
+  "title": "アカウント",
+  "signOut": {
+    "label": "ログアウト",
+    "title": "この端末からログアウトしますか？",
+    "message": "記録はクラウドに残ります。この端末のコピーは消去され、リマインダーも止まります。",
+    "unsent_other": "この端末にしかない変更が{{count}}件あり、失われます。この端末のリマインダーも止まります。",
+    "anyway": "それでもログアウト"
+  },
+  "others": {
+    "label": "ほかの端末からログアウト",
+    "title": "ほかの端末からログアウトしますか？",
+    "message": "この端末とパートナーの端末はログインしたままです。",
+    "confirm": "ログアウトする",
+    "done": "ほかの端末からログアウトしました"
+  },
+  "deletion": {
+    "label": "アカウントを削除",
+    "title": "アカウントを削除しますか？",
+    "confirm": "削除する",
+    "unlinkFirst": "先に連携を解除する",
+    "message": {
+      "solo": "アカウントとすべての記録が削除され、元に戻せません。必要なら、先に記録を書き出してください。",
+      "patient": "あなたの治療歴を含め、記録はすべて{{name}}さんのもとに残ります。すべて消去するには、先に連携を解除してからアカウントを削除してください。元に戻すことはできません。",
+      "partner": "アカウントは削除され、記録はすべて{{name}}さんのもとに残ります。元に戻すことはできません。"
+    }
+  }
+};

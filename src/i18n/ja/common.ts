@@ -18,6 +18,7 @@ export const common: Translation<typeof english> = {
   today: '今日',
   tomorrow: '明日',
   yesterday: '昨日',
+  shareFailed: '共有できませんでした。もう一度お試しください。',
   separator: '・',
   clearField: '{{label}}を消去',
   increase: '{{label}}を増やす',

@@ -1,3 +1,14 @@
+import { JoinScreen } from '@screens/partner/JoinScreen';
+import { PartnerScreen } from '@screens/partner/PartnerScreen';
+import { PrivacyScreen } from '@screens/settings/PrivacyScreen';
+import { SettingsScreen } from '@screens/settings/SettingsScreen';
 import { MainStack } from './MainStack';
 
-export const accountScreens = <MainStack.Group>{null}</MainStack.Group>;
+export const accountScreens = (
+  <MainStack.Group>
+    <MainStack.Screen name="Partner" component={PartnerScreen} />
+    <MainStack.Screen name="Join" component={JoinScreen} />
+    <MainStack.Screen name="Settings" component={SettingsScreen} />
+    <MainStack.Screen name="Privacy" component={PrivacyScreen} />
+  </MainStack.Group>
+);

@@ -1,36 +1,22 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '@components/form/TextField';
 import { Button } from '@components/ui/Button';
 import { PageIntro } from '@components/ui/PageIntro';
 import { Screen } from '@components/ui/Screen';
-import { useUpdateAccount } from '@hooks/queries/useAccount';
-import { getErrorMessage } from '@i18n/getErrorMessage';
-import { displayNameFormSchema } from './authForms';
+import { useDisplayNameForm } from './useDisplayNameForm';
 
 export function DisplayNameScreen(): ReactNode {
   const { t } = useTranslation();
-  const updateAccount = useUpdateAccount();
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(displayNameFormSchema),
-    defaultValues: { displayName: '' },
-  });
-  const submit = handleSubmit((fields) =>
-    updateAccount.mutate(fields, {
-      onError: (error) => setError('displayName', { message: getErrorMessage(error) }),
-    }),
-  );
-
+  const { control, isSaving, submit } = useDisplayNameForm('');
   return (
     <Screen
       isCentered
       footer={
         <Button
           label={t('auth.name.continue')}
-          isBusy={updateAccount.isPending}
-          onPress={() => void submit()}
+          isBusy={isSaving}
+          onPress={submit}
         />
       }>
       <PageIntro title={t('auth.name.title')} message={t('auth.name.message')} />
@@ -41,7 +27,7 @@ export function DisplayNameScreen(): ReactNode {
         autoComplete="given-name"
         autoFocus
         enterKeyHint="done"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={submit}
       />
     </Screen>
   );

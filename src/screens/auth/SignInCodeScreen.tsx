@@ -3,9 +3,9 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { TextField } from '@components/form/TextField';
 import { Button } from '@components/ui/Button';
+import { codeInputStyle } from '@components/ui/Input';
 import { PageIntro } from '@components/ui/PageIntro';
 import { Screen } from '@components/ui/Screen';
 import { StackHeader } from '@components/ui/StackHeader';
@@ -16,7 +16,6 @@ import { useLanguage } from '@hooks/useLanguage';
 import { useShowError } from '@hooks/useShowError';
 import { getErrorMessage } from '@i18n/getErrorMessage';
 import type { AuthScreenProps } from '@navigation/types';
-import { typography } from '@theme/tokens';
 import { normalizeSignInCode, SIGN_IN_CODE_LENGTH, signInCodeFormSchema } from './authForms';
 
 export function SignInCodeScreen({ route }: AuthScreenProps<'SignInCode'>): ReactNode {
@@ -77,19 +76,10 @@ export function SignInCodeScreen({ route }: AuthScreenProps<'SignInCode'>): Reac
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        style={styles.code}
+        style={codeInputStyle}
         onChangeText={submitCompleteCode}
       />
       <TextButton label={t('auth.code.resend')} onPress={resendCode} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  code: {
-    fontSize: typography.title.fontSize,
-    fontWeight: '700',
-    letterSpacing: 8,
-    textAlign: 'center',
-  },
-});
