@@ -13,7 +13,10 @@ interface SelectRowProps<Value extends string> {
 }
 
 /** A row that shows the chosen option, and opens a sheet to change it. */
-export function SelectRow<Value extends string>({ icon, ...sheetProps }: SelectRowProps<Value>): ReactNode {
+export function SelectRow<Value extends string>({
+  icon,
+  ...sheetProps
+}: SelectRowProps<Value>): ReactNode {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { title, options, value } = sheetProps;
   return (
@@ -24,7 +27,11 @@ export function SelectRow<Value extends string>({ icon, ...sheetProps }: SelectR
         detail={options.find((option) => option.value === value)?.label}
         onPress={() => setIsSheetVisible(true)}
       />
-      <OptionSheet {...sheetProps} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+      <OptionSheet
+        {...sheetProps}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </>
   );
 }

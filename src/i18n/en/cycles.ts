@@ -4,6 +4,7 @@ export const cycles = {
   defaultTitle: '{{month}} cycle',
   day: 'Day {{day}}',
   active: 'Active',
+  statuses: { active: 'Active', closed: 'Closed' },
   steps: {
     timing: 'Timing',
     aih: 'AIH',

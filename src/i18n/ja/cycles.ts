@@ -7,6 +7,7 @@ export const cycles: Translation<typeof english> = {
   defaultTitle: '{{month}}の周期',
   day: '{{day}}日目',
   active: '進行中',
+  statuses: { active: '進行中', closed: '終了' },
   steps: {
     timing: 'タイミング法',
     aih: '人工授精',

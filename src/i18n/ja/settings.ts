@@ -2,64 +2,68 @@ import type { settings as english } from '../en/settings';
 import type { Translation } from '../Translation';
 
 export const settings: Translation<typeof english> = {
-  "title": "設定",
-  "version": "Tomoni {{version}}",
-  "changeName": "表示名を変更",
-  "subscription": "サブスクリプション",
-  "paidTier": "有料プラン",
-  "freeTier": "無料プラン",
-  "notifications": {
-    "title": "通知",
-    "permission": "通知の許可",
-    "granted": "この端末で許可されています",
-    "denied": "許可されていません。タップして端末の設定を開きます。",
-    "undetermined": "未設定です。タップして許可できます。",
-    "notifyEnabled": "お薬のリマインダー",
-    "notifyEnabledDetail": "お薬の時間に通知します",
-    "showsMedicineNames": "お薬の名前を表示",
-    "showsMedicineNamesDetail": "ロック画面でほかの人に見えることがあります"
+  title: '設定',
+  version: 'Tomoni {{version}}',
+  changeName: '表示名を変更',
+  subscription: 'サブスクリプション',
+  paidTier: '有料プラン',
+  freeTier: '無料プラン',
+  notifications: {
+    title: '通知',
+    permission: '通知の許可',
+    granted: 'この端末で許可されています',
+    denied: '許可されていません。タップして端末の設定を開きます。',
+    undetermined: '未設定です。タップして許可できます。',
+    notifyEnabled: 'お薬のリマインダー',
+    notifyEnabledDetail: 'お薬の時間に通知します',
+    showsMedicineNames: 'お薬の名前を表示',
+    showsMedicineNamesDetail: 'ロック画面でほかの人に見えることがあります',
   },
-  "display": {
-    "title": "表示",
-    "language": "言語",
-    "appearance": "外観",
-    "options": {
-      "system": "端末の設定に合わせる",
-      "en": "English",
-      "ja": "日本語",
-      "light": "ライト",
-      "dark": "ダーク"
-    }
+  display: {
+    title: '表示',
+    language: '言語',
+    appearance: '外観',
+    options: {
+      system: '端末の設定に合わせる',
+      en: 'English',
+      ja: '日本語',
+      light: 'ライト',
+      dark: 'ダーク',
+    },
   },
-  "data": {
-    "title": "データ",
-    "export": "すべての記録を書き出す",
-    "exportDetail": "JSON ファイル・オフラインでも使えます",
-    "crashReports": "クラッシュレポートを送信",
-    "crashReportsDetail": "記録や名前は含まれません"
+  data: {
+    title: 'データ',
+    export: 'すべての記録を書き出す',
+    exportDetail: 'JSON ファイル・オフラインでも使えます',
+    crashReports: 'クラッシュレポートを送信',
+    crashReportsDetail: '記録や名前は含まれません',
   },
-  "privacy": {
-    "title": "プライバシー",
-    "heading": "記録は、おふたりのものです",
-    "server": {
-      "title": "サーバーに保存するもの",
-      "detail": "メールアドレス、表示名、設定、記録を保存します。通信は暗号化され、記録を開ける利用者はあなたと連携中のパートナーだけです。"
+  privacy: {
+    title: 'プライバシー',
+    heading: '記録は、おふたりのものです',
+    server: {
+      title: 'サーバーに保存するもの',
+      detail:
+        'メールアドレス、表示名、設定、記録を保存します。通信は暗号化され、記録を開ける利用者はあなたと連携中のパートナーだけです。',
     },
-    "phone": {
-      "title": "この端末に保存するもの",
-      "detail": "オフラインでも使えるよう記録のコピーを保存します。端末のバックアップには含まれず、ログアウトすると消去されます。"
+    phone: {
+      title: 'この端末に保存するもの',
+      detail:
+        'オフラインでも使えるよう記録のコピーを保存します。端末のバックアップには含まれず、ログアウトすると消去されます。',
     },
-    "tracking": {
-      "title": "トラッキングなし",
-      "detail": "広告や利用状況の解析はありません。"
+    tracking: {
+      title: 'トラッキングなし',
+      detail: '広告や利用状況の解析はありません。',
     },
-    "crashes": {
-      "title": "クラッシュレポート",
-      "detail": "オンにしたときだけ、端末の機種とランダムな識別子を添えて Firebase Crashlytics に送信します。記録、名前、メールアドレスは含まれません。"
+    crashes: {
+      title: 'クラッシュレポート',
+      detail:
+        'オンにしたときだけ、端末の機種とランダムな識別子を添えて Firebase Crashlytics に送信します。記録、名前、メールアドレスは含まれません。',
     },
-    "deletion": {
-      "title": "アカウントの削除",
-      "detail": "サーバーからアカウントを削除します。連携中のパートナーがいなければ記録も削除されます。サーバーのバックアップには保存期間が終わるまで残ります。"
-    }
-  }
+    deletion: {
+      title: 'アカウントの削除',
+      detail:
+        'サーバーからアカウントを削除します。連携中のパートナーがいなければ記録も削除されます。サーバーのバックアップには保存期間が終わるまで残ります。',
+    },
+  },
 };

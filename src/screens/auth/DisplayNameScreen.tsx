@@ -12,13 +12,7 @@ export function DisplayNameScreen(): ReactNode {
   return (
     <Screen
       isCentered
-      footer={
-        <Button
-          label={t('auth.name.continue')}
-          isBusy={isSaving}
-          onPress={submit}
-        />
-      }>
+      footer={<Button label={t('auth.name.continue')} isBusy={isSaving} onPress={submit} />}>
       <PageIntro title={t('auth.name.title')} message={t('auth.name.message')} />
       <TextField
         control={control}

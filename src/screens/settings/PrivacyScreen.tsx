@@ -23,10 +23,19 @@ export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <StackPage title={t('settings.privacy.title')}>
-      <PageIntro icon={ShieldCheck} title={t('settings.privacy.heading')} message={t('auth.welcome.privacy')} />
+      <PageIntro
+        icon={ShieldCheck}
+        title={t('settings.privacy.heading')}
+        message={t('auth.welcome.privacy')}
+      />
       <RowGroup>
         {TOPICS.map(({ key, icon }) => (
-          <Row key={key} icon={icon} title={t(`settings.privacy.${key}.title`)} detail={t(`settings.privacy.${key}.detail`)} />
+          <Row
+            key={key}
+            icon={icon}
+            title={t(`settings.privacy.${key}.title`)}
+            detail={t(`settings.privacy.${key}.detail`)}
+          />
         ))}
       </RowGroup>
     </StackPage>

@@ -4,13 +4,19 @@ import type { SharedFile } from '@services/AppServices';
 
 const EXPORT_FORMAT_VERSION = 1;
 
-export function buildExportFile(getRecords: RecordsGetter, couple: Couple, currentDate: string): SharedFile {
+export function buildExportFile(
+  getRecords: RecordsGetter,
+  couple: Couple,
+  currentDate: string,
+): SharedFile {
   const content = {
     formatVersion: EXPORT_FORMAT_VERSION,
     exportedOn: currentDate,
     members: couple.members,
     patientId: couple.patientId,
-    records: Object.fromEntries(RECORD_TYPES.map((recordType) => [recordType, getRecords(recordType)])),
+    records: Object.fromEntries(
+      RECORD_TYPES.map((recordType) => [recordType, getRecords(recordType)]),
+    ),
   };
   return {
     fileName: `tomoni-${currentDate}.json`,

@@ -14,13 +14,19 @@ export function UnsavedChangesScreen({ navigation }: MainScreenProps<'UnsavedCha
   const { t } = useTranslation();
   const mutations = useRejectedMutations();
   return (
-    <StackPage title={t('unsavedChanges.title')} subtitle={t('unsavedChanges.subtitle')} isScrollable={false}>
+    <StackPage
+      title={t('unsavedChanges.title')}
+      subtitle={t('unsavedChanges.subtitle')}
+      isScrollable={false}>
       <FlatList
         data={mutations}
         contentContainerStyle={screenStyles.content}
         renderItem={({ item }) => <UnsavedChangeCard mutation={item} />}
         ListEmptyComponent={
-          <EmptyState icon={CloudCheck} title={t('unsavedChanges.emptyTitle')} message={t('unsavedChanges.emptyMessage')}>
+          <EmptyState
+            icon={CloudCheck}
+            title={t('unsavedChanges.emptyTitle')}
+            message={t('unsavedChanges.emptyMessage')}>
             <Button variant="tinted" label={t('common.done')} onPress={() => navigation.goBack()} />
           </EmptyState>
         }

@@ -53,7 +53,8 @@ function listRejectedChildren(
   const children = new Map<string, SyncRecord>();
   for (const { change, record } of rejectedMutations) {
     const reference = PARENT_REFERENCES.find(
-      ({ recordType, targetType }) => recordType === record?.recordType && targetType === parent.recordType,
+      ({ recordType, targetType }) =>
+        recordType === record?.recordType && targetType === parent.recordType,
     );
     // A dose log's id is derived from its plan's id, so it cannot move.
     const isMovable = change.operation !== 'delete' && change.recordType !== 'doseLog';

@@ -48,7 +48,10 @@ export function describeRecord(record: SyncRecord, timeZone: string): string {
 }
 
 /** What the user entered: the changed fields of an update, or the filled ones of a new record. */
-export function describeFields({ change, record }: RejectedMutation, timeZone: string): FieldDescription[] {
+export function describeFields(
+  { change, record }: RejectedMutation,
+  timeZone: string,
+): FieldDescription[] {
   if (change.operation === 'delete' || record === null) {
     return [];
   }
@@ -70,7 +73,10 @@ function formatField(record: SyncRecord, name: FieldName, timeZone: string): str
   const value = getFieldValue(record, name);
   const enumKeyPrefix = ENUM_KEY_PREFIXES[`${record.recordType}.${name}`];
   if (record.recordType === 'medicationSchedule' && name === 'times') {
-    return joinDetails(record.times.map(({ time }) => formatTime(time))) || i18n.t('unsavedChanges.stopped');
+    return (
+      joinDetails(record.times.map(({ time }) => formatTime(time))) ||
+      i18n.t('unsavedChanges.stopped')
+    );
   }
   if (Array.isArray(value)) {
     return formatNumber(value.length);

@@ -20,10 +20,16 @@ export function ContinuingPlans({ plans, stoppedIds, onChange }: ContinuingPlans
           <SwitchRow
             key={id}
             title={name}
-            detail={t(stoppedIds.includes(id) ? 'cycles.closing.stops' : 'cycles.closing.continues')}
+            detail={t(
+              stoppedIds.includes(id) ? 'cycles.closing.stops' : 'cycles.closing.continues',
+            )}
             value={!stoppedIds.includes(id)}
             onChange={(continues) =>
-              onChange(continues ? stoppedIds.filter((stoppedId) => stoppedId !== id) : [...stoppedIds, id])
+              onChange(
+                continues
+                  ? stoppedIds.filter((stoppedId) => stoppedId !== id)
+                  : [...stoppedIds, id],
+              )
             }
           />
         ))}

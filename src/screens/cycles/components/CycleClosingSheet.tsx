@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -8,9 +8,14 @@ import { requiredChoiceSchema } from '@components/form/fieldSchemas';
 import { AppText } from '@components/ui/AppText';
 import { Button } from '@components/ui/Button';
 import { Sheet } from '@components/ui/Sheet';
+import { useServices } from '@context/ServicesContext';
 import { buildCloseChange, CYCLE_OUTCOMES } from '@domain/cycles';
+import { buildStopChanges } from '@domain/doses/scheduleChanges';
 import type { Cycle, RecordChange } from '@domain/records';
+import { useRecords } from '@hooks/queries/useRecords';
 import { getCycleTitle, getOutcomeOptions } from '@i18n/cycleText';
+import { useRunningCyclePlans } from '../useRunningCyclePlans';
+import { ContinuingPlans } from './ContinuingPlans';
 
 const closingFormSchema = z.object({ outcome: requiredChoiceSchema(CYCLE_OUTCOMES) });
 
@@ -28,11 +33,21 @@ export function CycleClosingSheet({
   onAnswer,
 }: CycleClosingSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { clock } = useServices();
+  const schedules = useRecords('medicationSchedule');
+  const runningPlans = useRunningCyclePlans(cycle.id);
+  // Every plan continues until the user switches it off: a medicine never stops by default.
+  const [stoppedIds, setStoppedIds] = useState<string[]>([]);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(closingFormSchema),
     defaultValues: { outcome: null },
   });
-  const submit = handleSubmit(({ outcome }) => onAnswer([buildCloseChange(cycle, outcome)]));
+  const submit = handleSubmit(({ outcome }) => {
+    const stopChanges = runningPlans
+      .filter((plan) => stoppedIds.includes(plan.id))
+      .flatMap((plan) => buildStopChanges(plan, schedules, clock.getNow()));
+    onAnswer([buildCloseChange(cycle, outcome), ...stopChanges]);
+  });
   const footer = (
     <>
       <Button label={t('cycles.closing.confirm')} onPress={() => void submit()} />
@@ -55,6 +70,9 @@ export function CycleClosingSheet({
         label={t('cycles.editor.outcome')}
         options={getOutcomeOptions(cycle.step)}
       />
+      {runningPlans.length > 0 && (
+        <ContinuingPlans plans={runningPlans} stoppedIds={stoppedIds} onChange={setStoppedIds} />
+      )}
     </Sheet>
   );
 }

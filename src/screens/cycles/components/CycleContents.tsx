@@ -7,7 +7,8 @@ import { sumCosts } from '@domain/costs';
 import { listDescendants } from '@domain/listDescendants';
 import type { Cycle, RecordType } from '@domain/records';
 import { useRecordsGetter } from '@hooks/queries/useRecords';
-import { formatYen } from '@i18n/format';
+import { formatYen, joinDetails } from '@i18n/format';
+import { useRunningCyclePlans } from '../useRunningCyclePlans';
 
 const LISTED_TYPES = [
   'embryo',
@@ -23,11 +24,13 @@ const LISTED_TYPES = [
 export function CycleContents({ cycle }: { cycle: Cycle }): ReactNode {
   const { t } = useTranslation();
   const records = listDescendants(cycle, useRecordsGetter());
+  const names = joinDetails(useRunningCyclePlans(cycle.id).map((plan) => plan.name));
   const frozenCount = records.filter(
     (record) => record.recordType === 'embryo' && record.status === 'frozen',
   ).length;
   const details: Partial<Record<RecordType, string>> = {
     cost: formatYen(sumCosts(records.filter((record) => record.recordType === 'cost'))),
+    medicationPlan: names && t('cycles.deletion.running', { names }),
     embryo: frozenCount > 0 ? t('cycles.deletion.frozen', { count: frozenCount }) : undefined,
   };
 

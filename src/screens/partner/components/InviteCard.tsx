@@ -58,15 +58,30 @@ export function InviteCard({ invite }: { invite: Invite }): ReactNode {
         })}
       </AppText>
       <HStack gap="sm" wrap>
-        <Button variant="tinted" icon={Copy} label={t('partner.invite.copy')} onPress={copyCode} style={styles.button} />
-        <Button icon={Share} label={t('partner.invite.send')} onPress={sendLink} style={styles.button} />
+        <Button
+          variant="tinted"
+          icon={Copy}
+          label={t('partner.invite.copy')}
+          onPress={copyCode}
+          style={styles.button}
+        />
+        <Button
+          icon={Share}
+          label={t('partner.invite.send')}
+          onPress={sendLink}
+          style={styles.button}
+        />
       </HStack>
     </Card>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  codeBox: { paddingVertical: spacing.lg, borderRadius: radius.button, backgroundColor: colors.primaryTint },
+  codeBox: {
+    paddingVertical: spacing.lg,
+    borderRadius: radius.button,
+    backgroundColor: colors.primaryTint,
+  },
   code: { fontWeight: '800', letterSpacing: 4 },
   button: { flexGrow: 1, flexBasis: 140 },
 }));

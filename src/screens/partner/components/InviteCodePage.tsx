@@ -29,7 +29,12 @@ interface InviteCodePageProps {
   onSubmit: (code: string) => void;
 }
 
-export function InviteCodePage({ initialCode, isLoading, error, onSubmit }: InviteCodePageProps): ReactNode {
+export function InviteCodePage({
+  initialCode,
+  isLoading,
+  error,
+  onSubmit,
+}: InviteCodePageProps): ReactNode {
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(codeFormSchema),
@@ -41,8 +46,18 @@ export function InviteCodePage({ initialCode, isLoading, error, onSubmit }: Invi
   return (
     <StackPage
       title={t('partner.join.title')}
-      footer={<Button label={t('partner.join.continue')} isBusy={isLoading} onPress={() => void submit()} />}>
-      <PageIntro icon={KeyRound} title={t('partner.join.enterTitle')} message={t('partner.join.enterMessage')} />
+      footer={
+        <Button
+          label={t('partner.join.continue')}
+          isBusy={isLoading}
+          onPress={() => void submit()}
+        />
+      }>
+      <PageIntro
+        icon={KeyRound}
+        title={t('partner.join.enterTitle')}
+        message={t('partner.join.enterMessage')}
+      />
       <TextField
         control={control}
         name="code"

@@ -37,7 +37,8 @@ export function JoinConfirmationPage({ code, preview }: JoinConfirmationPageProp
   const role = preview.inviteeRole;
   const hasSoloData = RECORD_TYPES.some((recordType) => getRecords(recordType).length > 0);
   // The server knew of records that this phone did not; the sync that follows reveals the choice.
-  const isChoiceMissing = join.error instanceof ApiError && join.error.code === 'solo_data_choice_required';
+  const isChoiceMissing =
+    join.error instanceof ApiError && join.error.code === 'solo_data_choice_required';
   const offersChoice = hasSoloData || isChoiceMissing;
 
   function confirmDiscard(): Promise<boolean> {
@@ -62,20 +63,33 @@ export function JoinConfirmationPage({ code, preview }: JoinConfirmationPageProp
 
   const footer = (
     <>
-      {join.error && !isChoiceMissing && <Notice tone="error" message={getErrorMessage(join.error)} />}
-      <Button label={t('partner.join.confirm', { name })} isBusy={join.isPending} onPress={() => void joinCouple()} />
+      {join.error && !isChoiceMissing && (
+        <Notice tone="error" message={getErrorMessage(join.error)} />
+      )}
+      <Button
+        label={t('partner.join.confirm', { name })}
+        isBusy={join.isPending}
+        onPress={() => void joinCouple()}
+      />
     </>
   );
   return (
     <StackPage title={t('partner.join.title')} footer={footer}>
-      <PageIntro title={t('partner.join.invitedBy', { name })} message={t('partner.intro.message')} />
+      <PageIntro
+        title={t('partner.join.invitedBy', { name })}
+        message={t('partner.intro.message')}
+      />
       <RowGroup>
         <Row
           icon={Stethoscope}
           title={t(`partner.join.attendee.${role}`, { name })}
           detail={t(`partner.join.attendeeDetail.${role}`, { name })}
         />
-        <Row icon={Users} title={t('partner.join.equalRights')} detail={t('partner.join.equalRightsDetail')} />
+        <Row
+          icon={Users}
+          title={t('partner.join.equalRights')}
+          detail={t('partner.join.equalRightsDetail')}
+        />
       </RowGroup>
       {offersChoice && (
         <FieldFrame label={t('partner.join.soloData')}>

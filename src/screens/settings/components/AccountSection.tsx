@@ -40,9 +40,18 @@ export function AccountSection(): ReactNode {
     <>
       <SectionTitle title={t('account.title')} />
       <RowGroup>
-        <Row icon={Smartphone} title={t('account.others.label')} onPress={() => void signOutOtherPhones()} />
+        <Row
+          icon={Smartphone}
+          title={t('account.others.label')}
+          onPress={() => void signOutOtherPhones()}
+        />
         <Row icon={LogOut} title={t('account.signOut.label')} onPress={() => void signOut()} />
-        <Row icon={Trash} tone="error" title={t('account.deletion.label')} onPress={() => setIsDeleting(true)} />
+        <Row
+          icon={Trash}
+          tone="error"
+          title={t('account.deletion.label')}
+          onPress={() => setIsDeleting(true)}
+        />
       </RowGroup>
       {isDeleting && <DeleteAccountSheet onClose={() => setIsDeleting(false)} />}
     </>

@@ -25,7 +25,11 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
         onPress={() => deleteAccount.mutate()}
       />
       {situation === 'patient' && (
-        <Button variant="tinted" label={t('account.deletion.unlinkFirst')} onPress={() => void unlinkPartner()} />
+        <Button
+          variant="tinted"
+          label={t('account.deletion.unlinkFirst')}
+          onPress={() => void unlinkPartner()}
+        />
       )}
       <Button variant="neutral" label={t('common.cancel')} onPress={onClose} />
     </>
@@ -33,8 +37,12 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
 
   return (
     <Sheet isVisible title={t('account.deletion.title')} footer={footer} onClose={onClose}>
-      <AppText color="textSecondary">{t(`account.deletion.message.${situation}`, { name })}</AppText>
-      {deleteAccount.error && <Notice tone="error" message={getErrorMessage(deleteAccount.error)} />}
+      <AppText color="textSecondary">
+        {t(`account.deletion.message.${situation}`, { name })}
+      </AppText>
+      {deleteAccount.error && (
+        <Notice tone="error" message={getErrorMessage(deleteAccount.error)} />
+      )}
     </Sheet>
   );
 }

@@ -18,14 +18,20 @@ export function DisplaySection(): ReactNode {
         <SelectRow
           icon={Languages}
           title={t('settings.display.language')}
-          options={(['system', ...LANGUAGES] as const).map((value) => ({ value, label: t(`settings.display.options.${value}`) }))}
+          options={(['system', ...LANGUAGES] as const).map((value) => ({
+            value,
+            label: t(`settings.display.options.${value}`),
+          }))}
           value={usePreference('language')}
           onChange={(language) => updatePreferences({ language })}
         />
         <SelectRow
           icon={SunMoon}
           title={t('settings.display.appearance')}
-          options={(['system', 'light', 'dark'] as const).map((value) => ({ value, label: t(`settings.display.options.${value}`) }))}
+          options={(['system', 'light', 'dark'] as const).map((value) => ({
+            value,
+            label: t(`settings.display.options.${value}`),
+          }))}
           value={usePreference('appearance')}
           onChange={(appearance) => updatePreferences({ appearance })}
         />

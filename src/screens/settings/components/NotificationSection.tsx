@@ -40,7 +40,9 @@ export function NotificationSection(): ReactNode {
           icon={Bell}
           tone={permissions?.status === 'denied' ? 'warning' : 'primary'}
           title={t('settings.notifications.permission')}
-          detail={permissions ? t(`settings.notifications.${permissions.status}`) : t('common.loading')}
+          detail={
+            permissions ? t(`settings.notifications.${permissions.status}`) : t('common.loading')
+          }
           onPress={changePermission}
         />
         {SWITCHES.map(({ name, icon }) => (

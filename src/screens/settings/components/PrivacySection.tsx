@@ -37,7 +37,12 @@ export function PrivacySection(): ReactNode {
     <>
       <SectionTitle title={t('settings.data.title')} />
       <RowGroup>
-        <Row icon={Download} title={t('settings.data.export')} detail={t('settings.data.exportDetail')} onPress={exportRecords} />
+        <Row
+          icon={Download}
+          title={t('settings.data.export')}
+          detail={t('settings.data.exportDetail')}
+          onPress={exportRecords}
+        />
         <SwitchRow
           icon={Bug}
           title={t('settings.data.crashReports')}
@@ -45,7 +50,11 @@ export function PrivacySection(): ReactNode {
           value={isCrashReportingEnabled}
           onChange={(value) => updatePreferences({ isCrashReportingEnabled: value })}
         />
-        <Row icon={ShieldCheck} title={t('settings.privacy.title')} onPress={() => navigation.navigate('Privacy')} />
+        <Row
+          icon={ShieldCheck}
+          title={t('settings.privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
       </RowGroup>
     </>
   );

@@ -32,7 +32,9 @@ export function ProfileSection(): ReactNode {
           onPress={() => navigation.navigate('Subscription')}
         />
       </RowGroup>
-      {isEditingName && <DisplayNameSheet displayName={displayName} onClose={() => setIsEditingName(false)} />}
+      {isEditingName && (
+        <DisplayNameSheet displayName={displayName} onClose={() => setIsEditingName(false)} />
+      )}
     </>
   );
 }

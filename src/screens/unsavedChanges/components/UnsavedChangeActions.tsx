@@ -9,7 +9,8 @@ import { useConfirm } from '@context/ConfirmProvider';
 import { useShowToast } from '@context/ToastProvider';
 import { findMissingParent } from '@domain/recordEffects';
 import type { SyncRecord } from '@domain/records';
-import { useRecord, useRecordSource } from '@hooks/queries/useRecords';
+import { useRecordSource } from '@hooks/queries/useRecordSource';
+import { useRecord } from '@hooks/queries/useRecords';
 import {
   useDismissRejectedMutations,
   useRejectedMutations,
@@ -67,13 +68,24 @@ export function UnsavedChangeActions({ mutation }: { mutation: RejectedMutation 
         />
       )}
       {hasParent && isDeleted && change.operation !== 'delete' && (
-        <Button variant="tinted" label={t('unsavedChanges.restore')} onPress={() => runAction(restoreRecord(record))} />
+        <Button
+          variant="tinted"
+          label={t('unsavedChanges.restore')}
+          onPress={() => runAction(restoreRecord(record))}
+        />
       )}
       <HStack gap="lg" wrap style={styles.links}>
         {currentRecord && (
-          <TextButton label={t('unsavedChanges.open')} onPress={() => navigation.dispatch(getEditorAction(currentRecord))} />
+          <TextButton
+            label={t('unsavedChanges.open')}
+            onPress={() => navigation.dispatch(getEditorAction(currentRecord))}
+          />
         )}
-        <TextButton tone="error" label={t('unsavedChanges.dismiss')} onPress={() => runAction(dismissChange())} />
+        <TextButton
+          tone="error"
+          label={t('unsavedChanges.dismiss')}
+          onPress={() => runAction(dismissChange())}
+        />
       </HStack>
     </VStack>
   );
