@@ -56,7 +56,6 @@ export const records = {
     follicles: 'Follicles',
     largest: 'Largest mm',
     lining: 'Lining mm',
-    smallFollicles: '+{{count}} small',
     editedBy: 'Edited by {{name}}',
     emptyTitle: 'Nothing recorded yet',
     emptyMessage: 'Add a visit, and its results appear here by cycle day.',

@@ -59,7 +59,6 @@ export const records: Translation<typeof english> = {
     follicles: '卵胞の数',
     largest: '最大 mm',
     lining: '内膜 mm',
-    smallFollicles: 'ほか小卵胞{{count}}個',
     editedBy: '{{name}}さんが編集',
     emptyTitle: 'まだ記録がありません',
     emptyMessage: '通院を記録すると、周期の日数に沿ってここに並びます。',

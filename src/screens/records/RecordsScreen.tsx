@@ -1,8 +1,65 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { TabPage } from '@components/TabPage';
+import { SegmentedControl } from '@components/ui/SegmentedControl';
+import { useActiveCycle, useCycles } from '@hooks/queries/useCycles';
+import { EmbryosView } from '@screens/embryos/EmbryosView';
+import { TrendsView } from '@screens/trends/TrendsView';
+import { spacing } from '@theme/tokens';
+import { AddRecordSheet } from './components/AddRecordSheet';
+import { CyclePicker } from './components/CyclePicker';
+import { NoCycleState } from './components/NoCycleState';
+import { TimelineView } from './components/TimelineView';
+
+const VIEWS = ['timeline', 'trends', 'embryos'] as const;
 
 export function RecordsScreen(): ReactNode {
   const { t } = useTranslation();
-  return <TabPage title={t('common.tabs.Records')} />;
+  const cycles = useCycles();
+  const activeCycle = useActiveCycle();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('timeline');
+  const [isAddSheetVisible, setIsAddSheetVisible] = useState(false);
+  // A selection ends when another cycle becomes active, so that new records go into that one.
+  const [selection, setSelection] = useState<{ cycleId: string; activeCycleId?: string }>();
+  const selectedId = selection?.activeCycleId === activeCycle?.id ? selection?.cycleId : undefined;
+  const cycle = cycles.find(({ id }) => id === selectedId) ?? activeCycle ?? cycles[0];
+
+  if (!cycle) {
+    return (
+      <TabPage title={t('common.tabs.Records')}>
+        <NoCycleState />
+      </TabPage>
+    );
+  }
+  return (
+    <TabPage
+      title={t('common.tabs.Records')}
+      isScrollable={false}
+      headerActions={
+        <CyclePicker
+          cycle={cycle}
+          onChange={(cycleId) => setSelection({ cycleId, activeCycleId: activeCycle?.id })}
+        />
+      }
+      addAction={{ label: t('records.add.title'), onPress: () => setIsAddSheetVisible(true) }}>
+      <View style={styles.segments}>
+        <SegmentedControl
+          options={VIEWS.map((value) => ({ value, label: t(`records.views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      </View>
+      {view === 'timeline' && <TimelineView key={cycle.id} cycle={cycle} />}
+      {view === 'trends' && <TrendsView key={cycle.id} cycle={cycle} />}
+      {view === 'embryos' && <EmbryosView key={cycle.id} cycleId={cycle.id} />}
+      {isAddSheetVisible && (
+        <AddRecordSheet cycle={cycle} onClose={() => setIsAddSheetVisible(false)} />
+      )}
+    </TabPage>
+  );
 }
+
+const styles = StyleSheet.create({
+  segments: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,68 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { EmptyState } from '@components/ui/EmptyState';
+import { screenStyles } from '@components/ui/Screen';
+import { getCycleDay } from '@domain/cycles';
+import type { Cycle } from '@domain/records';
+import { useRecords } from '@hooks/queries/useRecords';
+import { useVisitDetails } from '@hooks/queries/useVisitDetails';
+import { useCurrentDate } from '@hooks/useNow';
+import { listTimelineItems, type TimelineItem } from '../timelineItems';
+import { TimelineRow } from './TimelineRow';
+
+export function TimelineView({ cycle }: { cycle: Cycle }): ReactNode {
+  const { t } = useTranslation();
+  const currentDate = useCurrentDate();
+  const items = useTimelineItems(cycle);
+  const holdsOnlyPeriodStart = items.length === 1;
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={({ kind, id }) => `${kind}/${id}`}
+      initialNumToRender={8}
+      windowSize={5}
+      contentContainerStyle={screenStyles.content}
+      ListFooterComponent={
+        holdsOnlyPeriodStart ? (
+          <EmptyState
+            title={t('records.timeline.emptyTitle')}
+            message={t('records.timeline.emptyMessage')}
+          />
+        ) : null
+      }
+      renderItem={({ item, index }) => (
+        <TimelineRow
+          item={item}
+          currentDate={currentDate}
+          cycleDay={items[index - 1]?.date === item.date ? null : getCycleDay(cycle, item.date)}
+        />
+      )}
+    />
+  );
+}
+
+function useTimelineItems(cycle: Cycle): TimelineItem[] {
+  const visits = useVisitDetails();
+  const ivfRecords = useRecords('ivfRecord');
+  const embryos = useRecords('embryo');
+  const pregnancyTests = useRecords('pregnancyTest');
+  const plans = useRecords('medicationPlan');
+  const schedules = useRecords('medicationSchedule');
+  const events = useRecords('calendarEvent');
+  const costs = useRecords('cost');
+  return useMemo(
+    () =>
+      listTimelineItems(cycle, {
+        visits,
+        ivfRecords,
+        embryos,
+        pregnancyTests,
+        plans,
+        schedules,
+        events,
+        costs,
+      }),
+    [cycle, visits, ivfRecords, embryos, pregnancyTests, plans, schedules, events, costs],
+  );
+}
