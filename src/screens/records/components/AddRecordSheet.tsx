@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Egg from 'lucide-react-native/icons/egg';
@@ -51,7 +51,7 @@ export function AddRecordSheet({ cycle, onClose }: AddRecordSheetProps): ReactNo
     if (editor === 'IvfRecordEditor' && incompleteIvfRecord) {
       navigation.navigate(editor, { ivfRecordId: incompleteIvfRecord.id });
     } else {
-      navigation.navigate(editor, { cycleId: cycle.id, date });
+      navigation.dispatch(CommonActions.navigate(editor, { cycleId: cycle.id, date }));
     }
   }
 
