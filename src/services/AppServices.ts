@@ -93,7 +93,8 @@ export interface Clock {
 /** The part of a Socket.IO client that the app uses. */
 export interface ServerSocket {
   on(eventName: string, listener: (...payload: never[]) => void): unknown;
-  off(eventName: string, listener: (...payload: never[]) => void): unknown;
+  /** Removes every listener of `eventName`. */
+  off(eventName: string): unknown;
   connect(): unknown;
   disconnect(): unknown;
 }

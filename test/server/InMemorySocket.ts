@@ -15,10 +15,8 @@ export class InMemorySocket implements ServerSocket {
     this.listeners.push({ eventName, listener });
   }
 
-  off(eventName: string, listener: (...payload: never[]) => void): void {
-    this.listeners = this.listeners.filter(
-      (entry) => entry.eventName !== eventName || entry.listener !== listener,
-    );
+  off(eventName: string): void {
+    this.listeners = this.listeners.filter((entry) => entry.eventName !== eventName);
   }
 
   connect(): void {
