@@ -12,9 +12,10 @@ from sqlalchemy import (
     CompoundSelect,
     Connection,
     and_,
-    bindparam,
     literal,
+    literal_column,
     select,
+    text,
     union_all,
 )
 
@@ -24,6 +25,7 @@ from tomoni.records.registry import RECORD_TYPES
 from tomoni.records.rendering import select_record_json, select_row_json
 
 PAGE_SIZE = 1000
+STATEMENT_NAME = "select_changes"
 
 
 @dataclass(frozen=True)
@@ -36,13 +38,14 @@ class Changes:
 
 def _is_in_range(model: type[RecordModel | Tombstone]) -> ColumnElement[bool]:
     return and_(
-        model.couple_id == bindparam("couple_id"),
-        model.revision > bindparam("after"),
-        model.revision <= bindparam("until"),
+        model.couple_id == literal_column("$1"),
+        model.revision > literal_column("$2"),
+        model.revision <= literal_column("$3"),
     )
 
 
 def _build_query() -> CompoundSelect[*tuple[Any, ...]]:
+    """Select `(revision, json, is_tombstone)` of couple $1, after revision $2 and until $3."""
     records = [
         select_record_json(
             record_type, record_type.table, _is_in_range(record_type.model)
@@ -57,7 +60,15 @@ def _build_query() -> CompoundSelect[*tuple[Any, ...]]:
     return union_all(*records, tombstones)
 
 
-_SELECT_CHANGES = _build_query()
+_EXECUTE_QUERY = text(f"EXECUTE {STATEMENT_NAME}(:couple_id, :after, :until)")
+
+
+def _prepare_query(connection: Connection) -> None:
+    """Planning a query of every table takes longer than running it, so it is planned once."""
+    if STATEMENT_NAME not in connection.info:
+        sql = _build_query().compile(connection, compile_kwargs={"literal_binds": True})
+        connection.exec_driver_sql(f"PREPARE {STATEMENT_NAME}(uuid, bigint, bigint) AS {sql}")
+        connection.info[STATEMENT_NAME] = True
 
 
 def load_changes(
@@ -73,9 +84,10 @@ def load_changes(
     revision = since_revision
     row_count = 0
     while revision < head_revision and row_count < PAGE_SIZE // 2:
+        _prepare_query(connection)
         until = min(revision + PAGE_SIZE - row_count, head_revision)
         rows = connection.execute(
-            _SELECT_CHANGES, {"couple_id": couple_id, "after": revision, "until": until}
+            _EXECUTE_QUERY, {"couple_id": couple_id, "after": revision, "until": until}
         ).all()
         for _, row_json, is_tombstone in rows:
             (tombstone_jsons if is_tombstone else record_jsons).append(row_json)
