@@ -1,4 +1,5 @@
-import type { RecordChange } from '../records';
+import { sortBy } from '../collections';
+import type { DoseLog, RecordChange } from '../records';
 import type { Dose, DoseState } from './listDoses';
 import { HOUR_MS } from './zonedTime';
 
@@ -29,4 +30,17 @@ export function buildLogChange(
 
 export function isEarly({ scheduledAt }: Dose, now: Date): boolean {
   return Date.parse(scheduledAt) - now.getTime() > EARLY_THRESHOLD_MS;
+}
+
+export function getLoggedDoseIds(logs: readonly DoseLog[]): Set<string> {
+  return new Set(logs.filter((log) => log.state !== 'pending').map((log) => log.id));
+}
+
+/** The log of the plan's latest dose that was taken. */
+export function findLastTakenLog(
+  plan: { id: string },
+  logs: readonly DoseLog[],
+): DoseLog | undefined {
+  const takenLogs = logs.filter((log) => log.planId === plan.id && log.state === 'done');
+  return sortBy(takenLogs, (log) => log.scheduledAt).at(-1);
 }

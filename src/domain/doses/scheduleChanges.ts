@@ -1,5 +1,11 @@
-import { buildSaveChanges } from '../recordChanges';
-import type { MedicationPlan, MedicationSchedule, RecordChange, RecordFields } from '../records';
+import { buildListChanges } from '../recordChanges';
+import {
+  createRecordId,
+  type MedicationPlan,
+  type MedicationSchedule,
+  type RecordChange,
+  type RecordFields,
+} from '../records';
 import { findScheduleAt, listPlanSchedules } from './schedules';
 import { toWallClock } from './zonedTime';
 
@@ -10,7 +16,7 @@ export function buildStopChanges(
   now: Date,
 ): RecordChange[] {
   const planSchedules = listPlanSchedules(plan, schedules);
-  return buildAddScheduleChanges(planSchedules, {
+  const stoppedSchedules = appendSchedule(planSchedules, {
     planId: plan.id,
     effectiveAt: now.toISOString(),
     dose: findScheduleAt(planSchedules, now)?.dose ?? '',
@@ -19,15 +25,29 @@ export function buildStopChanges(
     endDate: null,
     intervalDays: 1,
   });
+  return buildScheduleChanges(planSchedules, stoppedSchedules);
 }
 
-/** Adds a schedule, and deletes those that would take effect at the same instant or later. */
-function buildAddScheduleChanges(
+/** Adds an unsaved schedule, and drops those that would take effect at that instant or later. */
+export function appendSchedule(
   planSchedules: readonly MedicationSchedule[],
   fields: RecordFields<'medicationSchedule'>,
+): MedicationSchedule[] {
+  const metadata = { updatedAt: fields.effectiveAt, updatedBy: null, revision: 0 };
+  return [
+    ...planSchedules.filter((schedule) => schedule.effectiveAt < fields.effectiveAt),
+    { recordType: 'medicationSchedule', id: createRecordId(), ...metadata, ...fields },
+  ];
+}
+
+/** The changes that turn a plan's `storedSchedules` into `schedules`. */
+export function buildScheduleChanges(
+  storedSchedules: readonly MedicationSchedule[],
+  schedules: readonly MedicationSchedule[],
 ): RecordChange[] {
-  const deletions = planSchedules
-    .filter((schedule) => schedule.effectiveAt >= fields.effectiveAt)
-    .map(({ recordType, id }): RecordChange => ({ operation: 'delete', recordType, id }));
-  return [...buildSaveChanges('medicationSchedule', undefined, fields), ...deletions];
+  const rows = schedules.map(({ recordType, id, updatedAt, updatedBy, revision, ...fields }) => ({
+    id,
+    fields,
+  }));
+  return buildListChanges('medicationSchedule', storedSchedules, rows);
 }

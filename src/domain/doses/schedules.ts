@@ -77,3 +77,12 @@ export function mayHaveDosesAfter(
       !earlierStops.some((stop) => stop.effectiveAt > schedule.effectiveAt),
   );
 }
+
+/** The schedules that follow the one in effect at `now`. */
+export function listPlannedSchedules(
+  planSchedules: readonly MedicationSchedule[],
+  now: Date,
+): MedicationSchedule[] {
+  const currentSchedule = findScheduleAt(planSchedules, now);
+  return currentSchedule ? planSchedules.slice(planSchedules.indexOf(currentSchedule) + 1) : [];
+}

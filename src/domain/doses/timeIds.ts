@@ -1,0 +1,45 @@
+import { sortBy } from '../collections';
+import { createRecordId, type MedicationSchedule } from '../records';
+import { NIGHT_END_TIME } from './doseAgenda';
+
+type DoseTime = MedicationSchedule['times'][number];
+
+const DAY_MINUTES = 24 * 60;
+
+/**
+ * Gives each of `times` the id of the nearest of `previousTimes`, each id once, and otherwise a
+ * new id. A time is therefore a move whether the user changed a row, or removed one and added one.
+ */
+export function assignTimeIds(
+  times: readonly string[],
+  previousTimes: readonly DoseTime[],
+): DoseTime[] {
+  const pairs = sortBy(
+    times.flatMap((time) => previousTimes.map((previous) => ({ time, previous }))),
+    ({ time, previous }) => {
+      const distance = countMinutesBetween(time, previous.time);
+      return Math.min(distance, DAY_MINUTES - distance);
+    },
+  );
+  const idsByTime = new Map<string, string>();
+  for (const { time, previous } of pairs) {
+    if (!idsByTime.has(time) && ![...idsByTime.values()].includes(previous.id)) {
+      idsByTime.set(time, previous.id);
+    }
+  }
+  return [...times].sort().map((time) => ({ id: idsByTime.get(time) ?? createRecordId(), time }));
+}
+
+/** Whether the two times are an evening and the night after it, such as 23:00 and 00:30. */
+export function crossesMidnight(time: string, otherTime: string): boolean {
+  const includesNight = time < NIGHT_END_TIME || otherTime < NIGHT_END_TIME;
+  return includesNight && countMinutesBetween(time, otherTime) > DAY_MINUTES / 2;
+}
+
+function countMinutesBetween(time: string, otherTime: string): number {
+  return Math.abs(toMinutes(time) - toMinutes(otherTime));
+}
+
+function toMinutes(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
