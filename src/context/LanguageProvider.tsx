@@ -1,5 +1,4 @@
 import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { i18n } from '@i18n/i18n';
 import { useLanguage } from '@hooks/useLanguage';
 
@@ -10,5 +9,5 @@ export function LanguageProvider({ children }: PropsWithChildren): ReactNode {
     void i18n.changeLanguage(language);
   }, [language]);
 
-  return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
+  return children;
 }

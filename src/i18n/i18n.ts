@@ -1,4 +1,5 @@
 import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
 import { en } from './en';
 import { ja } from './ja';
 
@@ -10,7 +11,7 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
-void i18n.init({
+void i18n.use(initReactI18next).init({
   resources: { en: { translation: en }, ja: { translation: ja } },
   lng: 'en',
   initAsync: false,

@@ -1,5 +1,7 @@
 import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { AccountLanguageEffect } from '@components/AccountLanguageEffect';
+import { ReminderEffects } from '@components/reminders/ReminderEffects';
 import { ConfirmProvider } from '@context/ConfirmProvider';
 import { useNavigationTheme } from '@theme/useNavigationTheme';
 import { navigationRef } from './navigationRef';
@@ -35,6 +37,8 @@ export function MainNavigator({ linking }: MainNavigatorProps): ReactNode {
           {accountScreens}
           {subscriptionScreens}
         </MainStack.Navigator>
+        <ReminderEffects />
+        <AccountLanguageEffect />
       </ConfirmProvider>
     </NavigationContainer>
   );

@@ -17,7 +17,7 @@ interface ChoiceGroupProps<Value extends string> {
   options: readonly Option<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
-  /** `row` suits short labels, and wraps when they do not fit. */
+  /** `row` suits short labels, and makes two columns of more than three. */
   layout?: 'row' | 'column';
 }
 
@@ -30,13 +30,14 @@ export function ChoiceGroup<Value extends string>({
 }: ChoiceGroupProps<Value>): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isGrid = layout === 'row' && options.length > 3;
   const radioButtons = options.map((option) => ({
     id: option.value,
     accessibilityLabel: option.label,
     color: colors.primary,
     borderColor: option.value === value ? colors.primary : colors.textTertiary,
     size: 22,
-    containerStyle: styles.option,
+    containerStyle: [styles.option, isGrid && styles.gridOption],
     onPress: () => onChange(option.value),
     label: (
       <VStack style={styles.label}>
@@ -80,5 +81,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     marginVertical: 0,
     paddingVertical: spacing.sm,
   },
+  gridOption: { width: '45%' },
   label: { flexShrink: 1 },
 }));

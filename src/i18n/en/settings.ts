@@ -3,7 +3,6 @@ export const settings = {
   version: 'Tomoni {{version}}',
   changeName: 'Change your name',
   subscription: 'Subscription',
-  paidTier: 'Paid plan',
   freeTier: 'Free plan',
   notifications: {
     title: 'Notifications',

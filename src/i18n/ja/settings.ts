@@ -6,7 +6,6 @@ export const settings: Translation<typeof english> = {
   version: 'Tomoni {{version}}',
   changeName: '表示名を変更',
   subscription: 'サブスクリプション',
-  paidTier: '有料プラン',
   freeTier: '無料プラン',
   notifications: {
     title: '通知',

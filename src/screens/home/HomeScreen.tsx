@@ -3,6 +3,8 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HomeDosesCard } from '@components/doses/HomeDosesCard';
+import { ReminderBanner } from '@components/reminders/ReminderBanner';
 import { TabPage } from '@components/TabPage';
 import { IconButton } from '@components/ui/IconButton';
 import { useServices } from '@context/ServicesContext';
@@ -13,8 +15,10 @@ import { useCurrentDate, useNow } from '@hooks/useNow';
 import { formatDate } from '@i18n/format';
 import { ActiveCycleCard } from './components/ActiveCycleCard';
 import { CycleCostsRow } from './components/CycleCostsRow';
+import { GestationalAgeCard } from './components/GestationalAgeCard';
 import { HomeLinks } from './components/HomeLinks';
 import { NoActiveCycleCard } from './components/NoActiveCycleCard';
+import { UpcomingEvents } from './components/UpcomingEvents';
 import { getDayPart } from './getDayPart';
 
 export function HomeScreen(): ReactNode {
@@ -45,7 +49,11 @@ export function HomeScreen(): ReactNode {
       overline={formatDate(currentDate, 'long')}
       title={t(`home.greetings.${dayPart}`, { name: displayName ?? '' })}
       headerActions={headerActions}>
+      <ReminderBanner />
+      <GestationalAgeCard />
       {cycle ? <ActiveCycleCard cycle={cycle} /> : <NoActiveCycleCard />}
+      <HomeDosesCard />
+      <UpcomingEvents />
       {cycle && <CycleCostsRow cycleId={cycle.id} />}
       <HomeLinks />
     </TabPage>

@@ -69,6 +69,8 @@ describe('a typed code', () => {
 });
 
 describe('an invite link', () => {
+  beforeEach(() => jest.mocked(Linking).addEventListener.mockClear());
+
   function arrangeInvite() {
     const server = new InMemoryServer();
     const services = createFakeServices({ server });
@@ -78,8 +80,8 @@ describe('an invite link', () => {
   }
 
   function openUrl(url: string) {
-    const [, listener] = jest.mocked(Linking).addEventListener.mock.lastCall ?? [];
-    return runAndFlush(() => listener?.({ url }));
+    const { calls } = jest.mocked(Linking).addEventListener.mock;
+    return runAndFlush(() => calls.forEach(([, listener]) => listener({ url })));
   }
 
   it('opens Join on a cold start', async () => {

@@ -5,14 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@components/ui/Avatar';
 import { Row } from '@components/ui/Row';
 import { RowGroup } from '@components/ui/RowGroup';
+import { isPaidTierActive } from '@domain/subscription';
 import { useCouple, useUser } from '@hooks/queries/useAccount';
+import { useNow } from '@hooks/useNow';
 import { DisplayNameSheet } from './DisplayNameSheet';
 
 export function ProfileSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
-  const { proActive } = useCouple();
+  const isPaid = isPaidTierActive(useCouple(), useNow());
   const [isEditingName, setIsEditingName] = useState(false);
   const displayName = user.displayName ?? '';
   return (
@@ -28,7 +30,7 @@ export function ProfileSection(): ReactNode {
           icon={Crown}
           tone="paid"
           title={t('settings.subscription')}
-          detail={t(proActive ? 'settings.paidTier' : 'settings.freeTier')}
+          detail={t(isPaid ? 'subscription.productName' : 'settings.freeTier')}
           onPress={() => navigation.navigate('Subscription')}
         />
       </RowGroup>
