@@ -4,7 +4,7 @@ export const money = {
   addSheet: {
     title: 'What do you want to add?',
     cost: 'Cost',
-    costDetail: 'A consultation, medicine, fare or other fee',
+    costDetail: 'A consultation, medicine or fare',
     claim: 'Claim',
     claimDetail: 'A subsidy, insurance benefit or refund',
   },
@@ -18,7 +18,7 @@ export const money = {
   chart: {
     title: 'By cycle',
   },
-  emptyTitle: 'See what treatment really costs',
+  emptyTitle: 'See the real cost',
   emptyMessage:
     'Record your costs and the money you get back. You’ll have the out-of-pocket total, and a list ready for your tax return.',
   deduction: {

@@ -38,7 +38,7 @@ export const money: Translation<typeof english> = {
     title: '医療費控除の目安',
     paid: '対象の医療費',
     reimbursed: '補填される金額',
-    reimbursedEstimate: '補填される金額（見込み）',
+    reimbursedEstimate: '補填額（見込み）',
     threshold: '差し引く額',
     deduction: '控除額の目安',
     waiting: '保留中',
@@ -70,7 +70,7 @@ export const money: Translation<typeof english> = {
     list: 'すべての明細',
     listDetail: 'その年のすべての費用と合計',
     form: '医療費集計フォーム用',
-    formDetail: '控除の対象だけを、国税庁のフォームに貼り付けられる並びで',
+    formDetail: '国税庁のフォームにそのまま貼り付け',
     incomplete:
       '対象の費用や金額が未入力の申請があるため、補填される金額が実際より少ない可能性があります。',
     estimated: '補填される金額には、まだ入金されていない見込み額が含まれます。',

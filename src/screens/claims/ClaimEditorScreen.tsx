@@ -70,7 +70,6 @@ export function ClaimEditorScreen({ route }: MainScreenProps<'ClaimEditor'>): Re
         control={control}
         name="status"
         label={t('claims.status')}
-        layout="row"
         options={CLAIM_STATUSES.map((value) => ({ value, label: t(`claims.statuses.${value}`) }))}
         onChange={() => clearErrors('amountReceivedYen')}
       />

@@ -40,7 +40,7 @@ export function ClaimRow({ claim }: { claim: Claim }): ReactNode {
       title={claim.name}
       detail={joinDetails([
         getAmountText(claim),
-        claim.appliedOn && formatShortDate(claim.appliedOn, currentDate),
+        claim.status === 'paid' && claim.appliedOn && formatShortDate(claim.appliedOn, currentDate),
       ])}
       footnote={
         <>

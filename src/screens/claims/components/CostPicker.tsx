@@ -28,7 +28,7 @@ export function CostPicker({ summary, onClose, ...selectionProps }: CostPickerPr
       <Input
         aria-label={t('claims.coveredCosts.search')}
         placeholder={t('claims.coveredCosts.search')}
-        inputMode="search"
+        returnKeyType="search"
         autoCorrect={false}
         value={query}
         onChangeText={setQuery}

@@ -16,6 +16,7 @@ import { formatNumber, formatYen, joinDetails } from '@i18n/format';
 import { spacing, typography } from '@theme/tokens';
 import { useTheme } from '@theme/useTheme';
 import { getBarHeight, getColumnWidth, MAX_BAR_HEIGHT } from '../chartLayout';
+import { EdgeFade } from './EdgeFade';
 
 const BAR_WIDTH = 44;
 const BAR_RADIUS = 6;
@@ -27,6 +28,7 @@ export function CycleCostChart({ costs }: { costs: readonly Cost[] }): ReactNode
   const { fontScale } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
+  const [hasEarlierColumns, setHasEarlierColumns] = useState(false);
   const columns = groupCostsByCycle(costs, useCycles())
     .map((group) => ({ cycle: group.cycle, amountYen: sumCosts(group.costs) }))
     .reverse();
@@ -45,22 +47,27 @@ export function CycleCostChart({ costs }: { costs: readonly Cost[] }): ReactNode
           />
         }
       />
-      <ScrollView
-        ref={scrollViewRef}
-        horizontal
-        onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
-        onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}>
-        {columns.map(({ cycle, amountYen }) => (
-          <ChartColumn
-            key={cycle?.id ?? 'unassigned'}
-            cycle={cycle}
-            amountYen={amountYen}
-            width={width}
-            barHeight={getBarHeight(amountYen, maxAmountYen)}
-            onPress={() => navigation.navigate('CostList', { cycleId: cycle?.id })}
-          />
-        ))}
-      </ScrollView>
+      <View>
+        <ScrollView
+          ref={scrollViewRef}
+          horizontal
+          scrollEventThrottle={16}
+          onScroll={(event) => setHasEarlierColumns(event.nativeEvent.contentOffset.x > 1)}
+          onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+          onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}>
+          {columns.map(({ cycle, amountYen }) => (
+            <ChartColumn
+              key={cycle?.id ?? 'unassigned'}
+              cycle={cycle}
+              amountYen={amountYen}
+              width={width}
+              barHeight={getBarHeight(amountYen, maxAmountYen)}
+              onPress={() => navigation.navigate('CostList', { cycleId: cycle?.id })}
+            />
+          ))}
+        </ScrollView>
+        {hasEarlierColumns && <EdgeFade />}
+      </View>
     </Card>
   );
 }
