@@ -62,7 +62,7 @@ export function getTransferProgress(
   const embryoDay = Math.max(...transfer.embryos.map((embryo) => embryo.day));
   const dayCount = daysSinceTransfer + GESTATIONAL_DAYS_AT_RETRIEVAL + embryoDay;
   const laterTests = records.pregnancyTests.filter(
-    (test) => test.cycleId === cycle.id && test.date > transfer.date && test.date <= date,
+    (test) => test.cycleId === cycle.id && test.date >= transfer.date && test.date <= date,
   );
   const showsAge =
     (cycle.outcome === null || cycle.outcome === 'pregnant') &&

@@ -114,6 +114,7 @@ export const embryos = {
     undoTitle: 'Undo this transfer?',
     undoMessage: 'The transfer leaves the calendar, and its embryos can be picked again.',
     undoConfirm: 'Undo transfer',
+    editEvent: 'Change its title or kind',
     deleteScheduled: 'Delete this scheduled transfer',
     deleteScheduledTitle: 'Delete this scheduled transfer?',
     daysSince: 'BT{{count}}',

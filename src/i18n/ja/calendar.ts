@@ -21,7 +21,7 @@ export const calendar: Translation<typeof english> = {
   eggRetrieval: '採卵',
   embryosNotPicked: '胚は未選択',
   emptyDay: {
-    title: 'この日の予定はありません',
+    title: '予定はありません',
     detail: '通院や予定を追加',
   },
   add: {
@@ -31,9 +31,9 @@ export const calendar: Translation<typeof english> = {
     visitDetail: '予約や検査の結果',
     event: '予定',
     eventDetail: 'そのほかの予定やメモ',
-    expectedOvulation: 'この日を排卵予定日にする',
-    expectedPeriod: 'この日を生理予定日にする',
-    predictionDetail: '{{date}}から変更します',
+    expectedOvulation: '排卵予定日にする',
+    expectedPeriod: '生理予定日にする',
+    predictionDetail: '{{date}}から変更',
   },
   next: {
     today: '次の予定・今日',

@@ -112,6 +112,7 @@ export const embryos: Translation<typeof english> = {
     undoTitle: 'この移植を取り消しますか？',
     undoMessage: 'カレンダーから移植が消え、胚は移植前の状態に戻ります。',
     undoConfirm: '取り消す',
+    editEvent: '予定のタイトルや種類を変更',
     deleteScheduled: 'この移植の予定を削除',
     deleteScheduledTitle: 'この移植の予定を削除しますか？',
     daysSince: 'BT{{count}}',

@@ -1,3 +1,4 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,8 @@ import { SelectField } from '@components/form/SelectField';
 import { useEditor } from '@components/form/useEditor';
 import { MissingRecordPage } from '@components/MissingRecordPage';
 import { AppText } from '@components/ui/AppText';
+import { Row } from '@components/ui/Row';
+import { RowGroup } from '@components/ui/RowGroup';
 import { buildUndoTransferChanges, sortEmbryos } from '@domain/embryos';
 import { useCycles } from '@hooks/queries/useCycles';
 import { useCurrentDate } from '@hooks/useNow';
@@ -27,6 +30,7 @@ import {
 import { useEditedTransfer } from './useEditedTransfer';
 
 export function TransferEditorScreen({
+  navigation,
   route: { params },
 }: MainScreenProps<'TransferEditor'>): ReactNode {
   const { t } = useTranslation();
@@ -93,6 +97,16 @@ export function TransferEditorScreen({
             editor.saveAndClose(buildUndoTransferChanges(transfer.embryos, records.ivfRecords))
           }
         />
+      )}
+      {event && (
+        <RowGroup>
+          <Row
+            icon={Pencil}
+            title={t('embryos.transfer.editEvent')}
+            detail={event.title}
+            onPress={() => navigation.replace('CalendarEventEditor', { calendarEventId: event.id })}
+          />
+        </RowGroup>
       )}
       {event && (
         <DeleteRecordRow

@@ -86,7 +86,7 @@ const DayButton = memo(function DayButton({
         </AppText>
         {ringStyle && <View style={[ringStyle, isSelected && styles.outerRing]} />}
       </View>
-      <View style={styles.dots}>
+      <View testID="day-dots" style={styles.dots}>
         {markers.map(({ kind }) => (
           <Dot key={kind} tone={getKindTone(kind)} />
         ))}
