@@ -40,7 +40,7 @@ test('moving a visit moves its calendar item', async ({ openPhone }) => {
   const phone = await openVisitFromCalendar(openPhone);
 
   await pickDateTime(phone, 'Date', '2027-01-15');
-  await pressButton(phone, 'Save visit');
+  await pressButton(phone, 'Save appointment');
 
   await expect(getDay(phone, 'January 15')).toHaveAccessibleName(/Visit$/);
   await expect(getDayDots(phone, 'January 13')).toHaveCount(0);
