@@ -73,7 +73,6 @@ export function EmbryoFields({ embryo, index, onEdit, onRemove }: EmbryoFieldsPr
         control={control}
         name={`${path}.stage`}
         label={t('embryos.embryo.stage')}
-        layout="row"
         options={EMBRYO_STAGES.map((value) => ({ value, label: t(`embryos.stages.${value}`) }))}
         onChange={revalidateGrade}
       />
