@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow';
 import { radius, sizes, spacing } from '@theme/tokens';
 import { SyncBanner } from './SyncBanner';
 import { AppText } from './ui/AppText';
@@ -26,6 +27,7 @@ export function TabPage({
   addAction,
   ...screenProps
 }: TabPageProps): ReactNode {
+  const compactVariant = useIsNarrowWindow() ? 'heading' : 'metric';
   const header = (
     <>
       <HStack gap="sm" style={styles.header}>
@@ -37,7 +39,7 @@ export function TabPage({
           ) : null}
           <AppText
             role="heading"
-            variant={overline ? 'metric' : 'title'}
+            variant={overline ? compactVariant : 'title'}
             numberOfLines={2}
             maxFontSizeMultiplier={1.4}>
             {title}

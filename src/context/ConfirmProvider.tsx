@@ -6,10 +6,10 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 import { AppText } from '@components/ui/AppText';
 import { Button } from '@components/ui/Button';
 import { Sheet } from '@components/ui/Sheet';
+import { SheetHost } from '@components/ui/SheetHost';
 import { useRequiredContext } from './useRequiredContext';
 
 export interface Confirmation {
@@ -46,10 +46,10 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <ConfirmContext value={confirm}>
-      <Portal.Host>
+      <SheetHost>
         {children}
         {confirmation && <ConfirmationSheet confirmation={confirmation} onAnswer={submitAnswer} />}
-      </Portal.Host>
+      </SheetHost>
     </ConfirmContext>
   );
 }

@@ -25,5 +25,11 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const { colors, tones } = useTheme();
   const textStyle = { color: tone ? tones[tone].text : colors[color], textAlign: align ?? 'auto' };
-  return <Text {...textProps} style={[typography[variant], textStyle, style]} />;
+  return (
+    <Text
+      lineBreakStrategyIOS="push-out"
+      {...textProps}
+      style={[typography[variant], textStyle, style]}
+    />
+  );
 }

@@ -16,6 +16,7 @@ import { useHardwareBack } from '@hooks/useHardwareBack';
 import { createStylesHook } from '@theme/createStylesHook';
 import { durationsMs, radius, spacing } from '@theme/tokens';
 import { AppText } from './AppText';
+import { useSheetStackEntry } from './SheetHost';
 
 interface SheetProps extends PropsWithChildren {
   isVisible: boolean;
@@ -45,6 +46,7 @@ function SheetPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isCovered } = useSheetStackEntry();
   const progress = useAnimatedProgress({
     initialValue: 0,
     target: 1,
@@ -56,7 +58,7 @@ function SheetPanel({
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <View aria-modal style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
+    <View aria-hidden={isCovered} style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
       <Animated.View style={[styles.backdrop, { opacity: progress }]} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Pressable

@@ -66,7 +66,7 @@ export const common: Translation<typeof english> = {
     message: '保存済みの記録は失われていません。',
   },
   loadFailed: {
-    title: '記録を読み込めませんでした',
+    title: '記録を読み込めません',
     message: '通信状況と端末の空き容量を確認して、もう一度お試しください。',
   },
   errors: {

@@ -14,8 +14,8 @@ export const home: Translation<typeof english> = {
   cycleCosts: 'この周期の費用',
   cyclesDetail: '新しく始める・切り替える・振り返る',
   empty: {
-    title: 'この周期から始めましょう',
-    nextTitle: '次の周期は、ご自身のペースで',
+    title: '今の周期から記録を',
+    nextTitle: '次はご自身のペースで',
     message: '治療ステップと生理の初日を選ぶだけ。ほかはあとからでも大丈夫です。',
   },
   join: {

@@ -7,7 +7,7 @@ export const partner: Translation<typeof english> = {
   notLinked: '未連携',
   you: 'あなた',
   intro: {
-    title: 'パートナーと共有しましょう',
+    title: 'パートナーと共有する',
     message: '記録、カレンダー、費用をふたりで見て、編集できます。',
   },
   linkedWith: '{{name}}さんと連携しています',
@@ -39,7 +39,7 @@ export const partner: Translation<typeof english> = {
     enterMessage: '8文字のコードを入力するか、届いたリンクを貼り付けてください。',
     invalidCode: '招待コードは8文字の英数字です。',
     continue: '次へ',
-    invitedBy: '{{name}}さんから招待が届いています',
+    invitedBy: '{{name}}さんからの招待',
     attendee: {
       patient: '通院するのはあなたです',
       partner: '通院するのは{{name}}さんです',
@@ -49,7 +49,7 @@ export const partner: Translation<typeof english> = {
       partner:
         '連携を解除すると、記録はすべて{{name}}さんのもとに残り、あなたの手元には残りません。',
     },
-    equalRights: 'どの記録もふたりで編集できます',
+    equalRights: 'ふたりで編集できます',
     equalRightsDetail: 'ログイン情報と設定は共有されません。',
     soloData: 'すでに記録があります',
     bring: '記録を引き継ぐ',

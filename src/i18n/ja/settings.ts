@@ -39,7 +39,7 @@ export const settings: Translation<typeof english> = {
   },
   privacy: {
     title: 'プライバシー',
-    heading: '記録は、おふたりのものです',
+    heading: '記録はおふたりのもの',
     server: {
       title: 'サーバーに保存するもの',
       detail:

@@ -1,9 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
 import { AppText } from '@components/ui/AppText';
 import { useAnimatedProgress } from '@hooks/useAnimatedProgress';
+import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow';
 import { durationsMs } from '@theme/tokens';
 import { useTheme } from '@theme/useTheme';
 
@@ -18,7 +19,6 @@ const RING = {
   fill: 'none',
 };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
-const NARROW_WINDOW_WIDTH = 360;
 
 interface CycleDayGaugeProps {
   /** Zero or less before the cycle starts. */
@@ -29,7 +29,7 @@ interface CycleDayGaugeProps {
 export function CycleDayGauge({ day, expectedDayCount }: CycleDayGaugeProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const size = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 108 : VIEW_BOX_SIZE;
+  const size = useIsNarrowWindow() ? 108 : VIEW_BOX_SIZE;
   const hasStarted = day > 0;
   const value = hasStarted ? day : 1 - day;
   const label = t(hasStarted ? 'home.cycleDay' : 'home.daysToStart');
