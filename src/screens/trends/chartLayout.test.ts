@@ -1,0 +1,30 @@
+import { buildDayAxis, spreadFollicles } from './chartLayout';
+
+function buildPoint(day: number) {
+  return { day, value: 12, comparator: null };
+}
+
+it('centres a single day on the axis', () => {
+  const { minDay, maxDay } = buildDayAxis([buildPoint(9)], []);
+
+  expect((minDay + maxDay) / 2).toBeCloseTo(9);
+});
+
+it('extends the axis over the overlay', () => {
+  expect(buildDayAxis([buildPoint(3)], [buildPoint(14)]).maxDay).toBeGreaterThan(14);
+});
+
+it('labels only the latest of days that are too close', () => {
+  expect(buildDayAxis([3, 12, 13, 14].map(buildPoint), []).labelledDays).toEqual([3, 14]);
+});
+
+it('separates follicles of equal size', () => {
+  const points = (['left', 'left', 'right', 'right'] as const).map((side) => ({
+    ...buildPoint(9),
+    side,
+  }));
+
+  const days = spreadFollicles(points, buildDayAxis(points, [])).map(({ day }) => day);
+
+  expect(new Set(days).size).toBe(4);
+});
