@@ -39,7 +39,11 @@ export function Chip({
             {label}
           </AppText>
         )}
-        {Icon && <Icon size={16} color={colors[contentColor]} />}
+        {Icon && (
+          <View>
+            <Icon size={16} color={colors[contentColor]} />
+          </View>
+        )}
       </View>
     </Touchable>
   );
