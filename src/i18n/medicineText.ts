@@ -110,8 +110,11 @@ export function getDoseStateText(
     return stateText;
   }
   const logged = toWallClock(doneAt, plan.timeZone);
-  const dateText = logged.date === date ? '' : formatDate(logged.date, 'monthDay');
-  const values = { state: stateText, time: `${dateText} ${formatTime(logged.time)}`.trim() };
+  const time = formatTime(logged.time);
+  const timeOnDate =
+    logged.date !== date &&
+    i18n.t('medicines.dose.timeOnDate', { time, date: formatDate(logged.date, 'monthDay') });
+  const values = { state: stateText, time: timeOnDate || time };
   if (doneBy === userId) {
     return i18n.t('medicines.dose.loggedByYou', values);
   }

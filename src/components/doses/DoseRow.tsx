@@ -81,7 +81,7 @@ export const DoseRow = memo(function DoseRow({ dose, list = 'day' }: DoseRowProp
           style={dose.state === 'skipped' && styles.skipped}>
           {title}
         </AppText>
-        <AppText variant="caption" color="textTertiary">
+        <AppText variant="caption" color="textSecondary">
           {detail}
         </AppText>
         {warning ? (

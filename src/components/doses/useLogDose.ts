@@ -20,12 +20,12 @@ export function useLogDose(): LogDose {
   const user = useUser();
 
   /** Resolves with the dose as it is after the answer, which a sync may have changed or logged. */
-  async function confirmEarlyLog(dose: Dose, state: DoseState): Promise<Dose | undefined> {
+  async function confirmEarlyLog(dose: Dose): Promise<Dose | undefined> {
     const time = getDoseDateTimeText(dose, { now: clock.getNow(), timeZone: locale.getTimeZone() });
     const isConfirmed = await confirm({
       title: t('medicines.dose.earlyTitle'),
       message: t('medicines.dose.earlyMessage', { dose: getDoseTitle(dose), time }),
-      confirmLabel: t(state === 'done' ? 'medicines.dose.markDone' : 'medicines.dose.skipThis'),
+      confirmLabel: t('medicines.dose.earlyConfirm'),
     });
     const records = {
       plans: getRecords('medicationPlan'),
@@ -38,7 +38,7 @@ export function useLogDose(): LogDose {
 
   return async (dose, state, doneAt) => {
     const needsConfirmation = state !== 'pending' && isEarly(dose, clock.getNow());
-    const loggedDose = needsConfirmation ? await confirmEarlyLog(dose, state) : dose;
+    const loggedDose = needsConfirmation ? await confirmEarlyLog(dose) : dose;
     if (!loggedDose) {
       return;
     }

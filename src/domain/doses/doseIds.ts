@@ -13,5 +13,7 @@ export function buildDoseId({ planId, date, timeId }: DoseKey): string {
 
 export function parseDoseId(doseId: string): DoseKey | undefined {
   const [, planId, date, timeId] = DOSE_ID_PATTERN.exec(doseId) ?? [];
-  return planId && date && timeId ? { planId, date, timeId } : undefined;
+  return planId && date && timeId && !Number.isNaN(Date.parse(date))
+    ? { planId, date, timeId }
+    : undefined;
 }

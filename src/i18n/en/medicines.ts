@@ -66,6 +66,7 @@ export const medicines = {
     loggedByYou: '{{state}} by you at {{time}}',
     loggedBy: '{{state}} by {{name}} at {{time}}',
     loggedAt: '{{state}} at {{time}}',
+    timeOnDate: '{{time}} on {{date}}',
     newDose: 'New dose, was {{dose}}',
     newTime: 'New time, was {{time}}',
     overdueAdvice: '{{question}} If it was missed, ask your clinic what to do.',
@@ -78,6 +79,7 @@ export const medicines = {
     earlyTitle: 'This dose isn’t due yet',
     earlyMessage:
       '{{dose}} is planned for {{time}}. If you record it now, there will be no reminder for it.',
+    earlyConfirm: 'Record it anyway',
     missingTitle: 'This dose is no longer planned',
     missingMessage: 'The medicine was changed, stopped or deleted, here or on another phone.',
     seeToday: 'See today’s doses',
@@ -85,7 +87,8 @@ export const medicines = {
   older: {
     title: 'Not recorded',
     subtitle: 'The last {{days}} days',
-    intro: 'Did you take these? Record what happened. They are not to be taken now.',
+    intro:
+      'These doses are in the past. Record whether each was taken. If one was missed, ask your clinic what to do.',
     markAll: 'Mark all as done on time',
     confirmTitle_one: 'Mark {{count}} dose as done?',
     confirmTitle_other: 'Mark {{count}} doses as done?',
@@ -131,7 +134,7 @@ export const medicines = {
     when: 'When',
     repeat: 'Repeats',
     repeats: {
-      daily: 'Every day',
+      daily: 'Daily',
       interval: 'Every few days',
       once: 'Once',
     },

@@ -19,12 +19,17 @@ interface DoneTimeFormProps {
 /** Corrects when a dose was taken, in its plan's zone. Who logged it stays as it is. */
 export function DoneTimeForm({ dose, onClose }: DoneTimeFormProps): ReactNode {
   const { t } = useTranslation();
-  const { clock } = useServices();
+  const { clock, locale } = useServices();
   const trySaveChanges = useTrySaveChanges();
   const { id, plan } = dose;
   const { control, handleSubmit, setError } = useForm({
     defaultValues: toWallClock(dose.doneAt ?? dose.scheduledAt, plan.timeZone),
   });
+
+  const zoneHint =
+    plan.timeZone === locale.getTimeZone()
+      ? undefined
+      : t('medicines.editor.zoneHint', { zone: plan.timeZone });
 
   const saveTime = handleSubmit(async ({ date, time }) => {
     const doneAt = toInstant(date, time, plan.timeZone);
@@ -52,6 +57,7 @@ export function DoneTimeForm({ dose, onClose }: DoneTimeFormProps): ReactNode {
         name="time"
         mode="time"
         label={t('medicines.dose.doneTime')}
+        hint={zoneHint}
       />
       <Button label={t('common.save')} onPress={() => void saveTime()} />
       <TextButton label={t('common.cancel')} onPress={onClose} />

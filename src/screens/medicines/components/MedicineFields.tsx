@@ -1,14 +1,13 @@
 import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField } from '@components/form/ChoiceField';
 import { TextField } from '@components/form/TextField';
 import { RowGroup } from '@components/ui/RowGroup';
 import { SwitchRow } from '@components/ui/SwitchRow';
-import { MEDICATION_TYPES } from '@domain/doses/schedules';
 import { collectSuggestions } from '@domain/suggestions';
 import { useRecords } from '@hooks/queries/useRecords';
 import type { PlanForm } from '../planForm';
+import { TypeField } from './TypeField';
 
 interface MedicineFieldsProps {
   form: PlanForm;
@@ -68,13 +67,7 @@ export function MedicineFields({ form, isNewPlan }: MedicineFieldsProps): ReactN
           suggestions={doses}
         />
       )}
-      <ChoiceField
-        control={control}
-        name="type"
-        label={t('medicines.editor.type')}
-        layout="row"
-        options={MEDICATION_TYPES.map((value) => ({ value, label: t(`medicines.types.${value}`) }))}
-      />
+      <TypeField form={form} />
       <RowGroup>
         <SwitchRow
           title={t('medicines.editor.isTimeCritical')}

@@ -1,0 +1,93 @@
+import type { Page } from '@playwright/test';
+import { buildCycle, buildMedicationPlan, buildMedicationSchedule } from '@test/factories';
+import {
+  chooseOption,
+  fillField,
+  getText,
+  pressButton,
+  pressTab,
+  pressText,
+} from '../support/actions';
+import { TestAccount } from '../support/TestAccount';
+import { test } from './fixtures';
+
+async function scrollToText(phone: Page, text: string): Promise<void> {
+  await getText(phone, text)
+    .first()
+    .evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
+
+test('doses and plans', async ({ openPhone, demoCouple, capture, t }) => {
+  const phone = await openPhone(demoCouple.patient);
+  await getText(phone, 'Second retrieval').waitFor();
+  await pressTab(phone, t('common.tabs.Medicines'));
+  await capture(phone, 'medicines-doses');
+  await scrollToText(phone, t('medicines.agenda.upcoming'));
+  await capture(phone, 'medicines-doses-upcoming');
+
+  await pressText(phone, 'Ovidrel 250 µg');
+  await capture(phone, 'medicines-dose');
+  await pressButton(phone, t('medicines.dose.markDone'));
+  await capture(phone, 'medicines-dose-early');
+  await pressButton(phone, t('common.cancel'));
+  await pressButton(phone, t('common.back'));
+
+  await pressTab(phone, t('medicines.views.plans'));
+  await capture(phone, 'medicines-plans');
+  await phone.getByRole('button', { name: /^Gonal-f 187/ }).click();
+  await capture(phone, 'medicines-plan');
+  await pressText(phone, t('medicines.plan.stop'));
+  await capture(phone, 'medicines-plan-stop');
+  await pressButton(phone, t('common.cancel'));
+  await scrollToText(phone, t('medicines.plan.history'));
+  await capture(phone, 'medicines-plan-history');
+
+  await pressButton(phone, t('medicines.plan.edit'));
+  await capture(phone, 'medicines-editor');
+  await pressButton(phone, t('medicines.editor.addTime'));
+  await scrollToText(phone, t('medicines.editor.when'));
+  await capture(phone, 'medicines-editor-times');
+  await pressButton(phone, t('medicines.editor.removeTime', { number: 2 }));
+  await scrollToText(phone, t('medicines.editor.effective'));
+  await capture(phone, 'medicines-editor-preview');
+});
+
+test('overdue doses, abroad', async ({ openPhone, capture, t }) => {
+  const { patient, partner } = await TestAccount.createCouple();
+  await patient.writeRecords([
+    buildCycle({ id: 'cycle-1' }),
+    buildMedicationPlan({ id: 'plan-1', name: 'Utrogestan vaginal capsules', type: 'vaginal' }),
+    buildMedicationSchedule({ dose: '200 mg', times: [{ id: 'time-1', time: '07:00' }] }),
+  ]);
+  const phone = await openPhone(partner, {
+    now: '2027-01-16T12:00:00+09:00',
+    timezoneId: 'Asia/Bangkok',
+  });
+  await pressTab(phone, t('common.tabs.Medicines'));
+  await getText(phone, t('medicines.agenda.upcoming')).waitFor();
+  await capture(phone, 'medicines-overdue');
+
+  await pressText(phone, t('medicines.agenda.older', { count: 4 }));
+  await capture(phone, 'medicines-older');
+  await getText(phone, 'Utrogestan vaginal capsules 200 mg').last().click();
+  await capture(phone, 'medicines-dose-overdue');
+  await pressButton(phone, t('medicines.dose.markDone'));
+  await pressText(phone, t('medicines.dose.correct'));
+  await capture(phone, 'medicines-dose-correction');
+});
+
+test('a first medicine', async ({ openPhone, capture, t }) => {
+  const account = await TestAccount.create('Aoi');
+  const phone = await openPhone(account);
+  await pressTab(phone, t('common.tabs.Medicines'));
+  await capture(phone, 'medicines-empty');
+  await pressButton(phone, t('medicines.add'));
+  await capture(phone, 'medicines-no-cycle');
+
+  await account.writeRecords([buildCycle()]);
+  await fillField(phone, t('medicines.editor.name'), 'Estrana tape');
+  await chooseOption(phone, t('medicines.editor.repeats.interval'));
+  await pressButton(phone, t('medicines.editor.save'));
+  await getText(phone, t('validation.choiceRequired')).waitFor();
+  await capture(phone, 'medicines-editor-error');
+});

@@ -1,0 +1,62 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import type { SyncRecord } from '@domain/records';
+import { buildPlanRecords, toTokyoInstant } from '@test/doseFixtures';
+import { buildDoseLog, buildMedicationSchedule } from '@test/factories';
+import { openScreen, renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
+
+async function openPlan(extraRecords: SyncRecord[] = [], planId = 'plan-1') {
+  const records = [...buildPlanRecords(), buildDoseLog(), ...extraRecords];
+  const app = await renderApp({ records, now: toTokyoInstant('13 12:00') });
+  openScreen('MedicationPlan', { planId });
+  return app;
+}
+
+async function stopPlan(): Promise<void> {
+  await pressButton(/^Stop this medicine/);
+  await pressButton('Stop');
+  await screen.findByText('Ended');
+}
+
+it('lists the doses so far', async () => {
+  await openPlan();
+
+  expect(await screen.findByText('Mon, Jan 11 21:00 · Done at 21:05')).toBeOnTheScreen();
+});
+
+it('has no next dose after a stop', async () => {
+  await openPlan();
+
+  await stopPlan();
+
+  expect(screen.queryByText('Next dose')).toBeNull();
+});
+
+it('keeps the history after a stop', async () => {
+  await openPlan();
+
+  await stopPlan();
+
+  expect(screen.getByText('1 of 2 done')).toBeOnTheScreen();
+});
+
+it('cancels a planned change', async () => {
+  const planned = buildMedicationSchedule({
+    effectiveAt: toTokyoInstant('15 00:00'),
+    dose: '75 IU',
+  });
+  const { server, user } = await openPlan([planned]);
+
+  await pressButton('Cancel the planned change');
+  await pressButton('Cancel the change');
+
+  await waitFor(() =>
+    expect(server.getRecords(user, 'medicationSchedule')).toMatchObject([{ dose: '150 IU' }]),
+  );
+});
+
+it('explains that a plan no longer exists', async () => {
+  await openPlan([], 'deleted-plan');
+
+  expect(await screen.findByText('This record is gone')).toBeOnTheScreen();
+});

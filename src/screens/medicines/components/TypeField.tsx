@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { MEDICATION_ICONS } from '@components/doses/medicationIcons';
+import { FieldFrame } from '@components/form/FieldFrame';
+import { AppText } from '@components/ui/AppText';
+import { HStack } from '@components/ui/Stack';
+import { Touchable } from '@components/ui/Touchable';
+import { MEDICATION_TYPES } from '@domain/doses/schedules';
+import { createStylesHook } from '@theme/createStylesHook';
+import { radius, sizes, spacing } from '@theme/tokens';
+import { useTheme } from '@theme/useTheme';
+import type { PlanForm } from '../planForm';
+
+/** The six types as tiles, with the icons that the lists use. */
+export function TypeField({ form: { control } }: { form: PlanForm }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { field, fieldState } = useController({ control, name: 'type' });
+  const label = t('medicines.editor.type');
+  return (
+    <FieldFrame label={label} error={fieldState.error?.message}>
+      <HStack role="radiogroup" aria-label={label} gap="sm" align="stretch" wrap>
+        {MEDICATION_TYPES.map((type) => {
+          const Icon = MEDICATION_ICONS[type];
+          const isSelected = type === field.value;
+          const color = isSelected ? 'onPrimary' : 'textSecondary';
+          return (
+            <Touchable
+              key={type}
+              role="radio"
+              aria-checked={isSelected}
+              aria-label={t(`medicines.types.${type}`)}
+              onPress={() => field.onChange(type)}
+              style={[styles.tile, isSelected && styles.selected]}>
+              <Icon size={sizes.tabIcon} color={colors[color]} />
+              <AppText variant="captionStrong" color={color} align="center">
+                {t(`medicines.types.${type}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </HStack>
+    </FieldFrame>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  tile: {
+    flexBasis: '30%',
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

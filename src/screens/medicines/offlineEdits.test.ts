@@ -1,0 +1,125 @@
+import { buildLogChange } from '@domain/doses/doseLogs';
+import type { DoseRecords } from '@domain/doses/listDoses';
+import { buildStopChanges } from '@domain/doses/scheduleChanges';
+import { listPlanSchedules } from '@domain/doses/schedules';
+import { arrangeSyncedPhones } from '@test/arrangeCouple';
+import { buildPlanRecords, formatDoseTimes, listJanuaryDoses, plan } from '@test/doseFixtures';
+import type { SyncPhone } from '@test/SyncPhone';
+import { buildPlanChanges } from './planChanges';
+import { createPlanFormSchema, toPlanFormValues, type PlanFormValues } from './planForm';
+import type { ScheduleFormValues } from './scheduleForm';
+
+function getDoseRecords({ store }: SyncPhone): DoseRecords {
+  return {
+    plans: store.getRecords('medicationPlan'),
+    schedules: store.getRecords('medicationSchedule'),
+    logs: store.getRecords('doseLog'),
+  };
+}
+
+/** Saves the plan editor's form with `fields` and `scheduleFields` changed. */
+function submitPlanForm(
+  phone: SyncPhone,
+  fields: Partial<PlanFormValues>,
+  scheduleFields: Partial<ScheduleFormValues> = {},
+): Promise<void> {
+  const now = phone.clock.getNow();
+  const planSchedules = listPlanSchedules(plan, getDoseRecords(phone).schedules);
+  const values = toPlanFormValues(plan, planSchedules, now);
+  const output = createPlanFormSchema({ currentDate: '2027-01-11', isNewPlan: false }).parse({
+    ...values,
+    ...fields,
+    schedule: { ...values.schedule, ...scheduleFields },
+  });
+  const state = { plan, planSchedules, loggedDoseIds: new Set<string>() };
+  return phone.saveChanges(buildPlanChanges(output, { storedPlan: plan, state, userId: '', now }));
+}
+
+/** Runs two edits a minute apart while neither phone syncs, then syncs both. */
+async function editOffline(
+  firstEdit: (phone: SyncPhone) => Promise<void>,
+  secondEdit: (phone: SyncPhone) => Promise<void>,
+): Promise<DoseRecords[]> {
+  const { server, phone, partnerPhone } = await arrangeSyncedPhones(buildPlanRecords());
+  await firstEdit(phone);
+  server.clock.advance(60_000);
+  await secondEdit(partnerPhone);
+  await partnerPhone.sync();
+  await phone.sync();
+  await partnerPhone.sync();
+  return [getDoseRecords(phone), getDoseRecords(partnerPhone)];
+}
+
+function moveTime(time: string, fields: Partial<ScheduleFormValues> = {}) {
+  return (phone: SyncPhone) =>
+    submitPlanForm(phone, {}, { times: [{ id: 'row', time }], ...fields });
+}
+
+function renamePlan(phone: SyncPhone): Promise<void> {
+  return submitPlanForm(phone, { name: 'Gonal-f pen' });
+}
+
+it('resolves two offline changes of the time to one schedule', async () => {
+  const phones = await editOffline(moveTime('20:00'), moveTime('22:00'));
+
+  expect(phones.map((records) => formatDoseTimes(listJanuaryDoses(records, 11, 12)))).toEqual([
+    ['11 22:00', '12 22:00'],
+    ['11 22:00', '12 22:00'],
+  ]);
+});
+
+it('lets the later of two offline changes from one date win', async () => {
+  const fromTomorrow = { effective: 'date', effectiveDate: '2027-01-12' } as const;
+
+  const phones = await editOffline(
+    moveTime('20:00', fromTomorrow),
+    moveTime('22:00', fromTomorrow),
+  );
+
+  expect(phones.map((records) => formatDoseTimes(listJanuaryDoses(records, 12, 12)))).toEqual([
+    ['12 22:00'],
+    ['12 22:00'],
+  ]);
+});
+
+it('keeps a log that was made while the partner edited the plan', async () => {
+  const author = { doneBy: 'user-1', doneAt: '2027-01-11T00:41:00.000Z' };
+  const logFirstDose = (phone: SyncPhone) =>
+    phone.saveChanges(
+      listJanuaryDoses(getDoseRecords(phone), 11, 11).map((dose) =>
+        buildLogChange(dose, 'done', author),
+      ),
+    );
+
+  const phones = await editOffline(logFirstDose, moveTime('22:00', { dose: '75 IU' }));
+
+  const expectedDoses = [{ state: 'done', time: '21:00', dose: '150 IU' }];
+  expect(phones.map((records) => listJanuaryDoses(records, 11, 11))).toMatchObject([
+    expectedDoses,
+    expectedDoses,
+  ]);
+});
+
+it("keeps the partner's dose change when the plan is renamed offline", async () => {
+  const phones = await editOffline(
+    (phone) => submitPlanForm(phone, {}, { dose: '75 IU' }),
+    renamePlan,
+  );
+
+  const expectedDoses = [{ dose: '75 IU', plan: { name: 'Gonal-f pen' } }];
+  expect(phones.map((records) => listJanuaryDoses(records, 11, 11))).toMatchObject([
+    expectedDoses,
+    expectedDoses,
+  ]);
+});
+
+it("keeps the partner's stop when the plan is renamed offline", async () => {
+  const stopPlan = (phone: SyncPhone) =>
+    phone.saveChanges(
+      buildStopChanges(plan, getDoseRecords(phone).schedules, phone.clock.getNow()),
+    );
+
+  const phones = await editOffline(stopPlan, renamePlan);
+
+  expect(phones.map((records) => listJanuaryDoses(records, 11, 20))).toEqual([[], []]);
+});
