@@ -6,6 +6,7 @@ import socket
 import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
+from datetime import datetime
 
 import click
 from alembic import command
@@ -19,6 +20,8 @@ from dev.seed import seed_demo_accounts
 from dev.settings import SERVER_DIRECTORY, DevSettings
 from tomoni.clock import get_system_time
 from tomoni.database import create_database_engine
+from tomoni.reminders import worker
+from tomoni.reminders.deliveries import process_deliveries
 
 OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
 
@@ -61,6 +64,20 @@ def serve() -> None:
     os.execv(  # noqa: S606
         sys.executable, [sys.executable, "-m", "gunicorn", *options, "dev.app:create_dev_app()"]
     )
+
+
+@cli.command()
+def run_worker() -> None:
+    """Send partner pushes until interrupted."""
+    worker.run_worker(create_dev_app().extensions["services"])
+
+
+@cli.command()
+@click.argument("instant", type=datetime.fromisoformat)
+def run_worker_pass(instant: datetime) -> None:
+    """Make one pass of the worker with its clock at INSTANT, such as 2027-01-11T21:30+09:00."""
+    aware_instant = instant.astimezone()
+    process_deliveries(create_dev_app(lambda: aware_instant).extensions["services"])
 
 
 @cli.command()

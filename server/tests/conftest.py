@@ -6,6 +6,7 @@ from dev.logins import ensure_user
 from dev.settings import DevSettings
 from tests.support.fakes import FakeClock, FakeMailSender
 from tests.support.phone import Phone
+from tests.support.pushes import FakePushSender
 from tomoni.accounts.service import load_user
 from tomoni.app import create_app
 from tomoni.auth.sessions import create_session
@@ -27,7 +28,7 @@ def config():
 @pytest.fixture(scope="session")
 def app(config):
     """One app serves every test, since building it and compiling its SQL take a while."""
-    return create_app(config, FakeMailSender(), FakeClock())
+    return create_app(config, FakeMailSender(), FakePushSender(), FakeClock())
 
 
 @pytest.fixture
@@ -36,6 +37,7 @@ def services(app):
     services = app.extensions["services"]
     services.clock.reset()
     services.mail_sender.reset()
+    services.push_sender.reset()
     with services.engine.begin() as connection:
         connection.execute(text(";".join(f"DELETE FROM {name}" for name in Model.metadata.tables)))
     return services

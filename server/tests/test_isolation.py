@@ -46,7 +46,11 @@ def send_valid_request(phone, method, path, couple_id):
     }
     return phone.request(
         method,
-        path.format(id=get_default_id(record_type), code="ABCDEFGH"),
+        path.format(
+            id=get_default_id(record_type),
+            code="ABCDEFGH",
+            installation_id="installation-0123456789",
+        ),
         query_string={"coupleId": couple_id, "updatedAt": LATER},
         json=body,
     )

@@ -8,6 +8,7 @@ from sqlalchemy import Connection, Engine
 from tomoni.clock import Clock
 from tomoni.config import Config
 from tomoni.mail import MailSender
+from tomoni.push import PushSender
 
 
 @dataclass(frozen=True)
@@ -17,6 +18,7 @@ class Services:
     config: Config
     engine: Engine
     mail_sender: MailSender
+    push_sender: PushSender
     clock: Clock
 
     @contextmanager

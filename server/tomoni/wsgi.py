@@ -8,9 +8,11 @@ from pydantic import ValidationError
 from tomoni.app import create_app
 from tomoni.clock import get_system_time
 from tomoni.config import ProductionConfig
+from tomoni.database import create_database_engine
 from tomoni.https import require_https
 from tomoni.logs import configure_logging
 from tomoni.mail import SmtpMailSender
+from tomoni.reminders.socket_relay import SocketPushSender
 
 
 def load_config() -> ProductionConfig:
@@ -25,5 +27,10 @@ def load_config() -> ProductionConfig:
 
 configure_logging()
 config = load_config()
-app = create_app(config, SmtpMailSender(config.smtp_url, config.mail_from), get_system_time)
+app = create_app(
+    config,
+    SmtpMailSender(config.smtp_url, config.mail_from),
+    SocketPushSender(create_database_engine(config.database_url)),
+    get_system_time,
+)
 application = require_https(app, config.trusted_proxy_count)

@@ -86,6 +86,9 @@ class SocketClient:
         self._websocket.send(f"{self.CONNECTED}{json.dumps(auth)}")
         self.handshake_packet = self.receive()
 
+    def send(self, packet):
+        self._websocket.send(packet)
+
     def receive(self):
         return self._websocket.recv()
 

@@ -1,6 +1,7 @@
 """Relays PostgreSQL notifications to the Socket.IO clients of this process."""
 
 import logging
+from collections.abc import Callable
 
 from flask import Flask
 from flask_socketio import SocketIO
@@ -38,6 +39,9 @@ class SocketHub:
     def __init__(self, app: Flask, services: Services) -> None:
         self._services = services
         self._session_ids_by_socket_id: dict[str, SessionId] = {}
+        # Each gets the socket's id. A database error in a connect handler refuses the socket.
+        self.connect_handlers: list[Callable[[str, SessionId], None]] = []
+        self.disconnect_handlers: list[Callable[[str], None]] = []
 
         self.socketio = SocketIO(
             app,
@@ -74,6 +78,8 @@ class SocketHub:
         try:
             with self._services.engine.connect() as connection:
                 load_caller(connection, claims.session_id, self._services.clock())
+            for handler in self.connect_handlers:
+                handler(socket_id, claims.session_id)
         except SQLAlchemyError:
             logger.exception("A socket's session could not be checked")
             raise ApiError(ErrorCode.DATABASE_UNAVAILABLE) from None
@@ -84,6 +90,11 @@ class SocketHub:
 
     def _handle_disconnect(self, socket_id: str, _reason: str) -> None:
         self._session_ids_by_socket_id.pop(socket_id, None)
+        try:
+            for handler in self.disconnect_handlers:
+                handler(socket_id)
+        except SQLAlchemyError:
+            logger.exception("A socket's disconnection could not be recorded")
 
     def _emit_change(self, payload: str) -> None:
         for user_id in parse_change_payload(payload):

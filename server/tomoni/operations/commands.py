@@ -17,6 +17,7 @@ from tomoni.couples.service import set_paid_tier
 from tomoni.invites.models import Invite
 from tomoni.rate_limits import RateLimitCounter
 from tomoni.records.models import MutationReceipt
+from tomoni.reminders.deliveries import delete_old_deliveries
 from tomoni.services import get_services
 
 # Until it is deleted, an expired invite is reported as expired and not as unknown.
@@ -38,6 +39,7 @@ def delete_expired_rows() -> None:
     )
     with services.engine.begin() as connection:
         row_count = sum(connection.execute(deletion).rowcount for deletion in deletions)
+        row_count += delete_old_deliveries(connection, now)
         row_count += revoke_sessions(connection, Session.expires_at <= now)
     click.echo(f"Deleted {row_count} expired rows.")
 
