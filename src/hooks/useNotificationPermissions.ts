@@ -1,9 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryKeys } from '@api/queryKeys';
 import { useServices } from '@context/ServicesContext';
 import type { NotificationPermissions } from '@services/Notifications';
 import { useAppForeground } from './useAppForeground';
-
-const QUERY_KEY = ['notificationPermissions'];
 
 interface NotificationPermissionsResult {
   /** Undefined until the system has answered. */
@@ -17,12 +16,12 @@ export function useNotificationPermissions(): NotificationPermissionsResult {
   const { notifications } = useServices();
   const queryClient = useQueryClient();
   const { data: permissions, refetch } = useQuery({
-    queryKey: QUERY_KEY,
+    queryKey: queryKeys.notificationPermissions,
     queryFn: () => notifications.getPermissions(),
   });
   const { mutate: requestPermission } = useMutation({
     mutationFn: () => notifications.requestPermission(),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: queryKeys.notificationPermissions }),
   });
   useAppForeground(() => void refetch({ cancelRefetch: false }));
   return { permissions, requestPermission };

@@ -140,10 +140,10 @@ export class InMemoryServer {
     this.sockets.forEach((socket) => socket.updateConnection());
   }
 
-  sendSocketEvent(user: User, eventName: string, payload: unknown): void {
+  sendSocketEvent(user: User, eventName: string, ...payload: unknown[]): void {
     this.sockets
       .filter(({ token }) => this.state.userByToken.get(token)?.id === user.id)
-      .forEach((socket) => socket.sendEvent(eventName, payload));
+      .forEach((socket) => socket.sendEvent(eventName, ...payload));
   }
 
   private handleRequest(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {

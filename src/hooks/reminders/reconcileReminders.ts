@@ -19,7 +19,7 @@ export interface ReconcileInput {
   isAccountErased: () => boolean;
 }
 
-type ReconcileServices = Pick<AppServices, 'clock' | 'notifications'>;
+type ReconcileServices = Pick<AppServices, 'clock' | 'locale' | 'notifications'>;
 
 // The device has one list of notifications, so the lock also spans a change of account.
 const mutex = new Mutex();
@@ -45,7 +45,7 @@ export function reconcileReminders(
 }
 
 async function writeDifferences(
-  { clock, notifications }: ReconcileServices,
+  { clock, locale, notifications }: ReconcileServices,
   { records, ownPlans, showsMedicineNames }: ReconcileInput,
 ): Promise<void> {
   await notifications.configureChannel(i18n.t('reminders.channelName'));
@@ -53,13 +53,16 @@ async function writeDifferences(
   const scheduled = await notifications.getScheduled();
   // Read after the lists: with an earlier time, a reminder that has just fired would look missing.
   const now = clock.getNow();
+  const timeZone = locale.getTimeZone();
 
   const scheduledById = new Map(scheduled.map((notification) => [notification.id, notification]));
   const reminders = listReminders({ ...records, plans: ownPlans }, now);
-  const window = selectWindow(reminders, new Set(scheduledById.keys()), now);
+  const reminderWindow = selectWindow(reminders, new Set(scheduledById.keys()), now);
   const expected = [
-    ...window.reminders.map((reminder) => buildNotification(reminder, showsMedicineNames)),
-    ...(window.refillAt === null ? [] : [buildRefillNotification(window.refillAt)]),
+    ...reminderWindow.reminders.map((reminder) =>
+      buildNotification(reminder, timeZone, showsMedicineNames),
+    ),
+    ...(reminderWindow.refillAt === null ? [] : [buildRefillNotification(reminderWindow.refillAt)]),
   ];
 
   const expectedIds = new Set(expected.map(({ id }) => id));
@@ -105,10 +108,14 @@ function hasSameContent(
   );
 }
 
-function buildNotification(reminder: Reminder, showsMedicineNames: boolean): ScheduledNotification {
+function buildNotification(
+  reminder: Reminder,
+  timeZone: string,
+  showsMedicineNames: boolean,
+): ScheduledNotification {
   return {
     id: reminder.id,
-    title: getReminderTitle(reminder),
+    title: getReminderTitle(reminder, timeZone),
     body: getReminderBody(reminder, showsMedicineNames),
     doseId: reminder.dose.id,
     isTimeSensitive: reminder.dose.plan.isTimeCritical,

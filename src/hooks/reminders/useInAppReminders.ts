@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { useServices } from '@context/ServicesContext';
 import { useShowToast } from '@context/ToastProvider';
 import { MINUTE_MS } from '@domain/doses/zonedTime';
 import type { MedicationPlan } from '@domain/records';
@@ -13,6 +14,7 @@ const MAX_ANNOUNCEMENT_DELAY_MS = 5 * MINUTE_MS;
 
 /** Shows each reminder in a toast while the system does not allow notifications. */
 export function useInAppReminders(ownPlans: readonly MedicationPlan[]): void {
+  const { haptics, locale } = useServices();
   const showToast = useShowToast();
   const records = useDoseRecords();
   const status = useNotificationPermissions().permissions?.status;
@@ -26,7 +28,8 @@ export function useInAppReminders(ownPlans: readonly MedicationPlan[]): void {
       .filter(({ triggerAt }) => triggerAt > since && triggerAt <= now.getTime())
       .at(-1);
     if (reminder) {
-      showToast({ tone: 'warning', message: getReminderTitle(reminder) });
+      haptics.triggerSelection();
+      showToast({ tone: 'warning', message: getReminderTitle(reminder, locale.getTimeZone()) });
     }
   });
 

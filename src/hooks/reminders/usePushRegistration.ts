@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { nanoid } from 'nanoid';
+import { queryKeys } from '@api/queryKeys';
 import { pushTokenService } from '@api/services/pushTokenService';
 import { useAccountConnection } from '@context/AccountContext';
 import { useServices } from '@context/ServicesContext';
 import type { KeyValueStorage } from '@services/AppServices';
 
-const QUERY_KEY = ['pushToken'];
 const INSTALLATION_ID_KEY = 'installationId';
 const RETRY_INTERVAL_MS = 15_000;
 
@@ -14,7 +14,7 @@ export function usePushRegistration(): void {
   const { storage } = useServices();
   const { apiClient } = useAccountConnection();
   useQuery({
-    queryKey: QUERY_KEY,
+    queryKey: queryKeys.pushToken,
     queryFn: async () => {
       const installationId = await loadInstallationId(storage);
       await pushTokenService.registerPushToken(apiClient, installationId);

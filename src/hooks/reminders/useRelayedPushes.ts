@@ -5,7 +5,7 @@ import { useShowToast } from '@context/ToastProvider';
 import { PUSH_ID_PREFIX } from './reconcileReminders';
 
 /** The payload of the socket's `push` event. */
-export interface RelayedPush {
+interface RelayedPush {
   title: string;
   body: string;
   doseId: string;
@@ -18,8 +18,6 @@ export function useRelayedPushes(): void {
   const showToast = useShowToast();
 
   useEffect(() => {
-    let isMounted = true;
-
     async function showPush({ title, body, doseId }: RelayedPush): Promise<void> {
       // This phone can hold a log that has not reached the server yet.
       if ((store.getRecord('doseLog', doseId)?.state ?? 'pending') !== 'pending') {
@@ -34,16 +32,14 @@ export function useRelayedPushes(): void {
       }
     }
 
-    socket.on('push', (push: RelayedPush, acknowledge: () => void) => {
-      if (isMounted) {
-        showPush(push).then(
-          () => acknowledge(),
-          (error: Error) => crashReporter.recordError(error),
-        );
-      }
-    });
-    return () => {
-      isMounted = false;
-    };
+    function handlePush(push: RelayedPush, acknowledge: () => void): void {
+      showPush(push).then(
+        () => acknowledge(),
+        (error: Error) => crashReporter.recordError(error),
+      );
+    }
+
+    socket.on('push', handlePush);
+    return () => void socket.off('push');
   }, [crashReporter, notifications, showToast, socket, store]);
 }
