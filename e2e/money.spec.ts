@@ -134,10 +134,11 @@ test('a claim covers a thousand costs', async ({ openPhone }) => {
   await pressButton(phone, 'Save claim');
 
   await expect
-    .poll(() => account.getAllRecords())
-    .toContainEqual(
-      expect.objectContaining({ costIds: expect.objectContaining({ length: 1000 }) }),
-    );
+    .poll(async () => {
+      const records = await account.getAllRecords();
+      return records.find((record) => record.recordType === 'claim')?.costIds;
+    })
+    .toHaveLength(1000);
 });
 
 for (const amountYen of [-1, 12.5, 10_000_001]) {

@@ -37,13 +37,20 @@ export function allocateReimbursements(
   claims: readonly Claim[],
 ): Reimbursement[] {
   const allocations = createAllocations(costs, claims);
+  let movable = new Set<Allocation>();
   for (const allocation of allocations) {
+    movable.add(allocation);
     let unallocatedYen = getCountedAmount(allocation.claim) ?? 0;
-    let allocatedYen: number;
-    do {
-      allocatedYen = allocateAmount(allocation, unallocatedYen, new Set(allocations));
+    while (unallocatedYen > 0) {
+      const unvisited = new Set(movable);
+      const allocatedYen = allocateAmount(allocation, unallocatedYen, unvisited);
+      if (allocatedYen === 0) {
+        // Every cost of the visited allocations is full and stays full, so later searches skip them.
+        movable = unvisited;
+        break;
+      }
       unallocatedYen -= allocatedYen;
-    } while (allocatedYen > 0);
+    }
   }
   return allocations.flatMap(({ claim, shares }) =>
     [...shares]

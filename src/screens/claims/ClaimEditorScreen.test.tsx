@@ -83,7 +83,7 @@ it("covers all of the cycle's costs with the shortcut", async () => {
 
   await pressButton('All of this cycle');
 
-  await expectSavedClaim(app, { costIds: expect.arrayContaining(['retrieval', 'medicine']) });
+  await expectSavedClaim(app, { costIds: ['medicine', 'retrieval'] });
 });
 
 it('deletes the claim after a confirmation', async () => {

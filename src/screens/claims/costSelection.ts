@@ -12,12 +12,14 @@ export function getSelectionState(
   return selectedCount > 0 && (selectedCount === costs.length || 'mixed');
 }
 
-/** Deselects `costs` if all are selected, and otherwise selects them all. */
+/** Deselects `costs` if all are selected, and otherwise selects them all. Returns sorted ids. */
 export function toggleCosts(selectedIds: ReadonlySet<string>, costs: readonly Cost[]): string[] {
   const toggledIds = new Set(costs.map((cost) => cost.id));
-  return getSelectionState(selectedIds, costs) === true
-    ? [...selectedIds].filter((id) => !toggledIds.has(id))
-    : [...new Set([...selectedIds, ...toggledIds])];
+  const ids =
+    getSelectionState(selectedIds, costs) === true
+      ? [...selectedIds].filter((id) => !toggledIds.has(id))
+      : [...new Set([...selectedIds, ...toggledIds])];
+  return ids.sort();
 }
 
 /** The costs whose payee, note or amount contains `query`, ignoring width, case and yen symbols. */

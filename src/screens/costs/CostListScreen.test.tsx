@@ -24,7 +24,7 @@ const records = [
 ];
 
 function getHeadings() {
-  return screen.getAllByRole('heading').map((heading) => heading.props.children);
+  return screen.getAllByRole('heading').map((heading) => String(heading.props.children));
 }
 
 it('groups all costs by cycle, the latest first', async () => {

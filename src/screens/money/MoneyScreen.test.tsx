@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { SyncRecord } from '@domain/records';
 import { buildClaim, buildCost, buildCycle } from '@test/factories';
 import { renderApp } from '@test/renderApp';
-import { pressButton, pressTab, runAndFlush } from '@test/userActions';
+import { fillField, pressButton, pressTab, runAndFlush } from '@test/userActions';
 
 const cycle = buildCycle({ label: 'IVF 1' });
 const costRecords = [
@@ -105,4 +105,16 @@ it('offers to add the first cost', async () => {
   await pressButton('Add your first cost');
 
   expect(screen.getByText('New cost')).toBeOnTheScreen();
+});
+
+it('marks the totals after a cost is added offline', async () => {
+  const { services } = await openMoneyTab(costRecords);
+  await runAndFlush(() => services.connectivity.setOnline(false));
+
+  await pressButton('Add a cost or claim');
+  await pressButton(/^Cost/);
+  await fillField('Amount', '800');
+  await pressButton('Save cost');
+
+  expect(await screen.findByText('Saved on this phone')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@components/ui/AppText';
 import { Notice } from '@components/ui/Notice';
 import { HStack, VStack } from '@components/ui/Stack';
+import { UnsentLabel } from '@components/UnsentLabel';
 import { sumReceived } from '@domain/claims';
 import { sumCosts } from '@domain/costs';
 import type { Claim, Cost } from '@domain/records';
@@ -24,6 +25,7 @@ export function MoneySummary({ costs, claims }: MoneySummaryProps): ReactNode {
   const paidYen = sumCosts(costs);
   const receivedYen = sumReceived(claims);
   const netYen = paidYen - receivedYen;
+  const lastEditedCost = findLastEditedCost(costs);
   return (
     <>
       <TotalCard label={t('money.summary.net')} amountYen={netYen}>
@@ -38,8 +40,17 @@ export function MoneySummary({ costs, claims }: MoneySummaryProps): ReactNode {
           )}
         </HStack>
       </TotalCard>
+      {/* Costs have no rows on this screen. The queue is sent in order, so the last edit suffices. */}
+      {lastEditedCost && <UnsentLabel recordType="cost" id={lastEditedCost.id} />}
       {netYen < 0 && <Notice message={t('money.summary.negativeNote')} />}
     </>
+  );
+}
+
+function findLastEditedCost(costs: readonly Cost[]): Cost | undefined {
+  return costs.reduce<Cost | undefined>(
+    (latest, cost) => (latest && latest.updatedAt > cost.updatedAt ? latest : cost),
+    undefined,
   );
 }
 
