@@ -133,12 +133,10 @@ test('a claim covers a thousand costs', async ({ openPhone }) => {
   await pressButton(phone, 'Done');
   await pressButton(phone, 'Save claim');
 
-  await expect
-    .poll(async () => {
-      const records = await account.getAllRecords();
-      return records.find((record) => record.recordType === 'claim')?.costIds;
-    })
-    .toHaveLength(1000);
+  const secondPhone = await openPhone(account);
+  await pressTab(secondPhone, 'Money');
+  await pressButton(secondPhone, /^City subsidy/);
+  await expect(getText(secondPhone, '1000 costs · ¥1,000,000')).toBeVisible();
 });
 
 for (const amountYen of [-1, 12.5, 10_000_001]) {
