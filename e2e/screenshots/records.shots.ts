@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 import { addDaysToDate } from '@domain/dates';
 import { buildCost, buildCycle, buildLabValue, buildVisit } from '@test/factories';
-import { fillField, getField, getText, pressButton, pressTab, pressText } from '../support/actions';
+import {
+  chooseOption,
+  fillField,
+  getField,
+  getText,
+  pressButton,
+  pressTab,
+  pressText,
+} from '../support/actions';
 import { TestAccount } from '../support/TestAccount';
 import { test } from './fixtures';
 
@@ -25,6 +33,9 @@ test('Records', async ({ openPhone, demoCouple, capture, t }) => {
   await capture(phone, 'records-trends');
   await scrollToText(phone, t('trends.comparison.detail'), 'end');
   await capture(phone, 'records-trends-end');
+  await pressText(phone, t('trends.overlayPicker.title'));
+  await capture(phone, 'records-overlay-picker');
+  await phone.getByRole('radio').first().click();
   await pressText(phone, t('trends.comparison.title'));
   await capture(phone, 'records-comparison');
   await pressButton(phone, t('common.back'));
@@ -32,7 +43,7 @@ test('Records', async ({ openPhone, demoCouple, capture, t }) => {
   await pressTab(phone, t('records.views.timeline'));
   await pressButton(phone, t('records.picker.label', { title: 'Second retrieval' }));
   await capture(phone, 'records-cycle-picker');
-  await phone.getByRole('radio').nth(3).click();
+  await chooseOption(phone, 'First AIH');
   await capture(phone, 'records-timeline-aih');
 });
 

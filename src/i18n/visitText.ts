@@ -7,7 +7,7 @@ import { i18n } from './i18n';
 /** The visit's purpose, or else its clinic, or else a generic title. */
 export function getVisitTitle({ purpose, purposeText, clinic }: Visit): string {
   if (purpose !== null && purpose !== 'other') {
-    return i18n.t(`visits.purposes.${purpose}`);
+    return i18n.t(purpose === 'scan' ? 'visits.scanTitle' : `visits.purposes.${purpose}`);
   }
   return purposeText ?? clinic ?? i18n.t('visits.title');
 }

@@ -12,18 +12,17 @@ export const trends = {
   follicleLegend: '○ Left  ● Right · mm',
   overlay: 'Dashed: {{title}}, by cycle day',
   follicleOverlay: 'Dashed: largest follicle in {{title}}',
+  overlayPicker: {
+    title: 'Overlay another cycle',
+    none: 'No overlay',
+  },
   emptyTitle: 'No results to chart yet',
   emptyMessage: 'Follicles, lining and hormones appear here once a visit has them.',
   addVisit: 'Add a visit',
   comparison: {
     title: 'Compare cycles',
     detail: 'Side by side, to show your doctor',
-    filters: {
-      all: 'All',
-      timing: 'Timing',
-      aih: 'AIH',
-      ivf: 'IVF',
-    },
+    all: 'All',
     swipeHint: 'Newest first. Swipe the table for earlier cycles.',
     singleHint: 'Your next cycle will appear beside this one.',
     notRecorded: 'Not recorded',

@@ -8,8 +8,9 @@ export const visits = {
   beforeCycle: 'This is before the cycle started on {{date}}.',
   purpose: 'Purpose',
   purposeText: 'What is it for?',
+  scanTitle: 'Follicle scan',
   purposes: {
-    scan: 'Follicle scan',
+    scan: 'Scan',
     aih: 'AIH',
     pregnancy_test: 'Pregnancy test',
     other: 'Other',

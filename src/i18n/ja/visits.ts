@@ -11,8 +11,9 @@ export const visits: Translation<typeof english> = {
   beforeCycle: 'この周期の開始日（{{date}}）より前の日付です。',
   purpose: '目的',
   purposeText: '受診の内容',
+  scanTitle: '卵胞チェック',
   purposes: {
-    scan: '卵胞チェック',
+    scan: 'エコー',
     aih: '人工授精',
     pregnancy_test: '妊娠判定',
     other: 'その他',

@@ -10,7 +10,7 @@ import {
   buildVisit,
 } from '@test/factories';
 import { openScreen, renderApp } from '@test/renderApp';
-import { pressTab } from '@test/userActions';
+import { pressButton } from '@test/userActions';
 
 const cycle = buildCycle({ id: 'cycle-1', label: 'Retrieval' });
 const aihCycle = buildCycle({
@@ -78,7 +78,7 @@ it('hides a row that no cycle has a value for', async () => {
 it('filters the cycles by step', async () => {
   await openComparison([aihCycle, cycle]);
 
-  await pressTab('AIH');
+  await pressButton('AIH');
 
   expect(screen.getAllByLabelText(/, Step: /)).toHaveLength(1);
 });

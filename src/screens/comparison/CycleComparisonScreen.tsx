@@ -1,7 +1,8 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackPage } from '@components/StackPage';
-import { SegmentedControl } from '@components/ui/SegmentedControl';
+import { Chip } from '@components/ui/Chip';
+import { ChipRow } from '@components/ui/ChipRow';
 import { CYCLE_STEPS, type CycleStep } from '@domain/cycles';
 import { useCycles } from '@hooks/queries/useCycles';
 import { useRecords } from '@hooks/queries/useRecords';
@@ -30,14 +31,16 @@ export function CycleComparisonScreen(): ReactNode {
       title={t('trends.comparison.title')}
       subtitle={t('cycles.list.count', { count: summaries.length })}>
       {steps.length > 1 && (
-        <SegmentedControl
-          options={['all' as const, ...steps].map((value) => ({
-            value,
-            label: t(`trends.comparison.filters.${value}`),
-          }))}
-          value={filter}
-          onChange={setSelectedStep}
-        />
+        <ChipRow>
+          {['all' as const, ...steps].map((value) => (
+            <Chip
+              key={value}
+              label={t(value === 'all' ? 'trends.comparison.all' : `cycles.steps.${value}`)}
+              variant={value === filter ? 'selected' : 'tinted'}
+              onPress={() => setSelectedStep(value)}
+            />
+          ))}
+        </ChipRow>
       )}
       {summaries.length > 0 ? (
         <ComparisonTable key={filter} summaries={summaries} />

@@ -25,6 +25,8 @@ export function RecordsScreen(): ReactNode {
   const selectedId = selection?.activeCycleId === activeCycle?.id ? selection?.cycleId : undefined;
   const cycle = cycles.find(({ id }) => id === selectedId) ?? activeCycle ?? cycles[0];
 
+  const addAction = { label: t('records.add.title'), onPress: () => setIsAddSheetVisible(true) };
+
   if (!cycle) {
     return (
       <TabPage title={t('common.tabs.Records')}>
@@ -42,7 +44,7 @@ export function RecordsScreen(): ReactNode {
           onChange={(cycleId) => setSelection({ cycleId, activeCycleId: activeCycle?.id })}
         />
       }
-      addAction={{ label: t('records.add.title'), onPress: () => setIsAddSheetVisible(true) }}>
+      addAction={view === 'timeline' ? addAction : undefined}>
       <View style={styles.segments}>
         <SegmentedControl
           options={VIEWS.map((value) => ({ value, label: t(`records.views.${value}`) }))}

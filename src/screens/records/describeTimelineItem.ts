@@ -9,11 +9,12 @@ import {
   getPregnancyTestTitle,
   getTransferSummary,
 } from '@i18n/embryoText';
-import { formatTime, formatYen, joinDetails } from '@i18n/format';
+import { formatDate, formatTime, formatYen, joinDetails } from '@i18n/format';
 import { i18n } from '@i18n/i18n';
 import { getScheduleSummary } from '@i18n/medicineText';
 import { getVisitTitle } from '@i18n/visitText';
 import type { MainStackParamList } from '@navigation/types';
+import { getKindTone } from '@screens/calendar/eventAppearance';
 import type { Tone } from '@theme/tones';
 import type { TimelineItem } from './timelineItems';
 
@@ -41,6 +42,10 @@ export function describeTimelineItem(
       return {
         tone: 'period',
         title: i18n.t('records.timeline.periodStarted'),
+        detail: joinDetails([
+          i18n.t(`cycles.steps.${item.cycle.step}`),
+          formatDate(item.date, 'month'),
+        ]),
         latestRecord: item.cycle,
         openAction: createOpenAction('CycleEditor', { cycleId: item.id }),
       };
@@ -99,12 +104,15 @@ export function describeTimelineItem(
       };
     case 'event':
       return {
-        tone: item.event.kind === 'other' ? 'primary' : item.event.kind,
+        tone: getKindTone(item.event.kind),
         title: item.event.title,
         detail: joinDetails([timeText]),
         status: item.event.expected ? i18n.t('records.timeline.expected') : status,
         latestRecord: item.event,
-        openAction: createOpenAction('CalendarEventEditor', { calendarEventId: item.id }),
+        openAction: createOpenAction(
+          item.event.kind === 'transfer' ? 'TransferEditor' : 'CalendarEventEditor',
+          { calendarEventId: item.id },
+        ),
       };
     case 'cost':
       return {

@@ -27,7 +27,7 @@ export type TimelineItem = { id: string; date: string; time?: string | null } & 
   | { kind: 'cost'; cost: Cost }
 );
 
-/** The records of every cycle. */
+/** Records of other cycles are ignored. */
 export interface TimelineRecords {
   visits: readonly VisitDetails[];
   ivfRecords: readonly IvfRecord[];

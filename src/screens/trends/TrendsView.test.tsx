@@ -8,7 +8,7 @@ import {
   buildVisit,
 } from '@test/factories';
 import { renderApp } from '@test/renderApp';
-import { pressButton, pressTab } from '@test/userActions';
+import { chooseOption, pressButton, pressTab } from '@test/userActions';
 
 const cycle = buildCycle({ id: 'cycle-1', startDate: '2027-01-04' });
 const visit = buildVisit({ id: 'visit-1', date: '2027-01-08' });
@@ -90,6 +90,38 @@ it('overlays the previous cycle of the same step', async () => {
   ]);
 
   await expectChart('E2 (pg/mL) by cycle day. Day 5: 250. Second IVF: Day 1: 20');
+});
+
+it('overlays a cycle with follicles on a cycle with follicles', async () => {
+  const retrievalCycle = buildCycle({
+    label: 'Retrieval',
+    startDate: '2026-09-01',
+    status: 'closed',
+    outcome: 'freeze_all',
+  });
+  const retrievalVisit = buildVisit({ cycleId: retrievalCycle.id, date: '2026-09-09' });
+
+  await openTrends([
+    buildFollicle(),
+    retrievalCycle,
+    retrievalVisit,
+    buildFollicle({ visitId: retrievalVisit.id }),
+    ...buildPastCycleRecords({ label: 'Frozen transfer', startDate: '2026-10-01' }, 20),
+  ]);
+
+  expect(await screen.findByText('Dashed: largest follicle in Retrieval')).toBeOnTheScreen();
+});
+
+it('overlays the cycle that the user picks', async () => {
+  await openTrends([
+    buildLabValue(),
+    ...buildPastCycleRecords({ step: 'aih', label: 'First AIH', startDate: '2026-11-01' }, 30),
+  ]);
+
+  await pressButton(/Overlay another cycle/);
+  await chooseOption('First AIH');
+
+  await expectChart('E2 (pg/mL) by cycle day. Day 5: 250. First AIH: Day 1: 30');
 });
 
 it('overlays no value in another unit', async () => {

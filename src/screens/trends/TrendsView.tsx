@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Columns from 'lucide-react-native/icons/columns-3';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Button } from '@components/ui/Button';
@@ -14,25 +14,34 @@ import { screenStyles } from '@components/ui/Screen';
 import { SectionTitle } from '@components/ui/SectionTitle';
 import { HCG } from '@domain/labValues';
 import type { Cycle } from '@domain/records';
+import { useCycles } from '@hooks/queries/useCycles';
 import { useRecords } from '@hooks/queries/useRecords';
 import { useVisitDetails } from '@hooks/queries/useVisitDetails';
 import { useNewRecordDate } from '@screens/records/useNewRecordDate';
 import { FolliclesCard } from './components/FolliclesCard';
 import { LabTrendsCard } from './components/LabTrendsCard';
+import { OverlayPicker } from './components/OverlayPicker';
 import { TrendChart } from './components/TrendChart';
-import { buildCycleTrends } from './trendSeries';
+import { buildCycleTrends, findDefaultOverlayCycle } from './trendSeries';
 
 export function TrendsView({ cycle }: { cycle: Cycle }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const date = useNewRecordDate(cycle);
-  const cycles = useRecords('cycle');
+  const cycles = useCycles();
   const visits = useVisitDetails();
   const pregnancyTests = useRecords('pregnancyTest');
-  const { follicles, lining, labs } = useMemo(
-    () => buildCycleTrends(cycle, { cycles, visits, pregnancyTests }),
-    [cycle, cycles, visits, pregnancyTests],
-  );
+  // Undefined selects the default overlay, and null selects none.
+  const [overlayCycleId, setOverlayCycleId] = useState<string | null>();
+  const { overlayCycle, follicles, lining, labs } = useMemo(() => {
+    const records = { visits, pregnancyTests };
+    const overlay =
+      overlayCycleId === undefined
+        ? findDefaultOverlayCycle(cycle, cycles, records)
+        : cycles.find(({ id }) => id === overlayCycleId);
+    return { overlayCycle: overlay, ...buildCycleTrends(cycle, overlay, records) };
+  }, [cycle, cycles, overlayCycleId, visits, pregnancyTests]);
+  const otherCycles = cycles.filter(({ id }) => id !== cycle.id);
   const isEmpty = follicles.points.length + lining.points.length + labs.length === 0;
 
   return (
@@ -65,6 +74,13 @@ export function TrendsView({ cycle }: { cycle: Cycle }): ReactNode {
       )}
       <LabTrendsCard title={HCG.name} trends={labs.filter(({ name }) => name === HCG.name)} />
       <RowGroup>
+        {!isEmpty && otherCycles.length > 0 && (
+          <OverlayPicker
+            cycles={otherCycles}
+            overlayCycle={overlayCycle}
+            onChange={setOverlayCycleId}
+          />
+        )}
         <Row
           icon={Columns}
           title={t('trends.comparison.title')}

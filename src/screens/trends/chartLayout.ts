@@ -4,7 +4,7 @@ import type { FolliclePoint, TrendPoint } from './trendSeries';
 /** The smallest range of the day axis, so that one visit does not fill the chart. */
 const MIN_DAY_SPAN = 4;
 const AXIS_MARGIN_RATIO = 0.09;
-const MAX_LABEL_COUNT = 5;
+const MAX_LABEL_COUNT = 6;
 /** The horizontal distance between columns of follicles, as a ratio of the day axis. */
 const FOLLICLE_OFFSET_RATIO = 0.028;
 const MAX_FOLLICLE_OFFSET_DAYS = 0.28;

@@ -40,10 +40,15 @@ export interface CycleTrends {
 
 /** The records of every cycle. */
 export interface TrendRecords {
-  cycles: readonly Cycle[];
   visits: readonly VisitDetails[];
   pregnancyTests: readonly PregnancyTest[];
 }
+
+type Measurements = {
+  follicles: FolliclePoint[];
+  lining: TrendPoint[];
+  labs: (TrendPoint & LabTest)[];
+};
 
 interface DatedValue {
   date: string;
@@ -51,50 +56,61 @@ interface DatedValue {
   comparator: Comparator | null;
 }
 
-/** Each overlay is the latest earlier cycle of the same step that has the measurement. */
-export function buildCycleTrends(
+/**
+ * The previous cycle of the same step that has results. A cycle with follicles prefers another,
+ * so that a stimulation is not drawn over the frozen transfer that came before it.
+ */
+export function findDefaultOverlayCycle(
   cycle: Cycle,
-  { cycles, visits, pregnancyTests }: TrendRecords,
-): CycleTrends {
-  const visitsByCycleId = groupBy(visits, ({ visit }) => visit.cycleId);
-  const testsByCycleId = groupBy(pregnancyTests, ({ cycleId }) => cycleId);
+  cycles: readonly Cycle[],
+  records: TrendRecords,
+): Cycle | undefined {
   const earlierCycles = sortBy(
     cycles.filter(({ step, startDate }) => step === cycle.step && startDate < cycle.startDate),
     ({ startDate }) => startDate,
     'descending',
   );
+  const hasFollicles = (candidate: Cycle): boolean =>
+    listMeasurements(candidate, records).follicles.length > 0;
+  const hasResults = (candidate: Cycle): boolean =>
+    Object.values(listMeasurements(candidate, records)).flat().length > 0;
+  return (
+    (hasFollicles(cycle) && earlierCycles.find(hasFollicles)) || earlierCycles.find(hasResults)
+  );
+}
 
-  function buildTrend<Value extends DatedValue>(
-    listValues: (cycleId: string) => Value[],
-  ): Trend<Value & TrendPoint> {
-    const overlayCycle = earlierCycles.find(({ id }) => listValues(id).length > 0);
+export function buildCycleTrends(
+  cycle: Cycle,
+  overlayCycle: Cycle | undefined,
+  records: TrendRecords,
+): CycleTrends {
+  const measurements = listMeasurements(cycle, records);
+  const overlayMeasurements = overlayCycle && listMeasurements(overlayCycle, records);
+
+  function buildTrend<Point extends TrendPoint>(
+    selectPoints: (source: Measurements) => Point[],
+  ): Trend<Point> {
+    const overlayPoints = overlayMeasurements ? selectPoints(overlayMeasurements) : [];
     return {
-      points: toPoints(cycle, listValues(cycle.id)),
-      overlay: overlayCycle && {
-        cycle: overlayCycle,
-        points: toPoints(overlayCycle, listValues(overlayCycle.id)),
-      },
+      points: selectPoints(measurements),
+      overlay:
+        overlayCycle && overlayPoints.length > 0
+          ? { cycle: overlayCycle, points: overlayPoints }
+          : undefined,
     };
   }
 
-  const listVisits = (cycleId: string): VisitDetails[] => visitsByCycleId.get(cycleId) ?? [];
-  const listCycleLabValues = (cycleId: string): (DatedValue & LabTest)[] =>
-    listLabValues(listVisits(cycleId), testsByCycleId.get(cycleId) ?? []);
-  const labTests = new Map(listCycleLabValues(cycle.id).map((test) => [getTestKey(test), test]));
-
+  const labTests = new Map(measurements.labs.map((test) => [getTestKey(test), test]));
+  const labTrends = [...labTests].map(([key, { name, unit }]) => ({
+    key,
+    name: findLabPreset(name)?.name ?? name,
+    unit,
+    ...buildTrend(({ labs }) => labs.filter((test) => getTestKey(test) === key)),
+  }));
   return {
-    follicles: buildTrend((cycleId) => listFollicleSizes(listVisits(cycleId))),
-    lining: buildTrend((cycleId) => listLiningValues(listVisits(cycleId))),
-    labs: sortLabTests(
-      [...labTests].map(([key, { name, unit }]) => ({
-        key,
-        name: findLabPreset(name)?.name ?? name,
-        unit,
-        ...buildTrend((cycleId) =>
-          listCycleLabValues(cycleId).filter((test) => getTestKey(test) === key),
-        ),
-      })),
-    ),
+    follicles: buildTrend(({ follicles }) => follicles),
+    lining: buildTrend(({ lining }) => lining),
+    labs: sortLabTests(labTrends),
   };
 }
 
@@ -103,6 +119,16 @@ export function listDailyMaxima(points: readonly TrendPoint[]): TrendPoint[] {
   return [...groupBy(points, ({ day }) => day).values()].flatMap((dayPoints) =>
     sortBy(dayPoints, ({ value }) => value).slice(-1),
   );
+}
+
+function listMeasurements(cycle: Cycle, records: TrendRecords): Measurements {
+  const visits = records.visits.filter(({ visit }) => visit.cycleId === cycle.id);
+  const pregnancyTests = records.pregnancyTests.filter(({ cycleId }) => cycleId === cycle.id);
+  return {
+    follicles: toPoints(cycle, listFollicleSizes(visits)),
+    lining: toPoints(cycle, listLiningValues(visits)),
+    labs: toPoints(cycle, listLabValues(visits, pregnancyTests)),
+  };
 }
 
 function toPoints<Value extends DatedValue>(cycle: Cycle, values: Value[]): (Value & TrendPoint)[] {

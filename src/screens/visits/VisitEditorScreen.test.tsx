@@ -9,7 +9,7 @@ import {
   buildVisit,
 } from '@test/factories';
 import { openScreen, renderApp, type TestApp } from '@test/renderApp';
-import { fillField, pickDateTime, pressButton, runAndFlush } from '@test/userActions';
+import { chooseOption, fillField, pickDateTime, pressButton, runAndFlush } from '@test/userActions';
 
 const cycle = buildCycle({ id: 'cycle-1' });
 const visit = buildVisit({ id: 'visit-1', clinic: 'Sakura Clinic', endometriumMm: 6.8 });
@@ -248,7 +248,7 @@ describe('previous values', () => {
 
     await openNewVisit([earlierCycle, { ...visit, cycleId: earlierCycle.id, date: '2026-12-10' }]);
 
-    expect(await screen.findByText('Last: 6.8 · Dec 10, 2026')).toBeOnTheScreen();
+    expect(await screen.findByText('Last: 6.8 Dec 10, 2026')).toBeOnTheScreen();
   });
 
   it('ignores a later visit', async () => {
@@ -309,6 +309,17 @@ describe('costs', () => {
         payee: 'Sakura Clinic',
       },
     ]);
+  });
+
+  it('does not name the clinic as the payee of transport', async () => {
+    const app = await openStoredVisit();
+
+    await pressButton('Costs');
+    await fillField('Amount', '880');
+    await chooseOption('Transport');
+    await pressButton('Save visit');
+
+    await expectRecords(app, 'cost', [{ category: 'transport', payee: '' }]);
   });
 
   it('keeps the costs of a deleted visit', async () => {

@@ -1,3 +1,4 @@
+import type { CostCategory } from '@domain/costs';
 import { buildListChanges, buildSaveChanges } from '@domain/recordChanges';
 import { createRecordId, type RecordChange, type RecordFields, type Visit } from '@domain/records';
 import { SEMEN_FIELDS, type VisitDetails } from '@domain/visits';
@@ -51,6 +52,11 @@ export function getCostPlacement(
   };
 }
 
+/** The payee of a visit's cost whose own field is left empty. */
+export function getDefaultPayee(category: CostCategory | null, clinic: string | null): string {
+  return category === 'transport' ? '' : (clinic ?? '');
+}
+
 function getCostFields(
   { id, fields }: VisitFormOutput['costs'][number],
   stored: VisitDetails | undefined,
@@ -59,6 +65,6 @@ function getCostFields(
   return {
     ...fields,
     ...getCostPlacement(id, stored, output),
-    payee: fields.payee || (output.clinic ?? ''),
+    payee: fields.payee || getDefaultPayee(fields.category, output.clinic),
   };
 }

@@ -1,6 +1,6 @@
 import type { Visit } from '@domain/records';
 import { getVisitSortKey, type VisitDetails } from '@domain/visits';
-import { formatShortDate, joinDetails } from '@i18n/format';
+import { formatShortDate } from '@i18n/format';
 import { i18n } from '@i18n/i18n';
 
 type VisitPosition = Pick<Visit, 'cycleId' | 'date' | 'time'>;
@@ -38,8 +38,6 @@ export function getPreviousValueHint(
     return undefined;
   }
   const { cycleId, date } = details.visit;
-  return joinDetails([
-    i18n.t('visits.last', { value: getValueText(details) }),
-    cycleId !== position.cycleId && formatShortDate(date, position.date),
-  ]);
+  const hint = i18n.t('visits.last', { value: getValueText(details) });
+  return cycleId === position.cycleId ? hint : `${hint}\n${formatShortDate(date, position.date)}`;
 }

@@ -14,8 +14,8 @@ import type { CycleSummary } from '../cycleSummaries';
 const MAX_FONT_SCALE = 1.5;
 const HEADER_HEIGHT = 72;
 const ROW_HEIGHT = 46;
-const LABEL_WIDTH = 100;
-const MIN_COLUMN_WIDTH = 100;
+const LABEL_WIDTH = 102;
+const MIN_COLUMN_WIDTH = 92;
 const TEXT_PROPS = {
   numberOfLines: 2,
   adjustsFontSizeToFit: true,
@@ -120,7 +120,7 @@ export function ComparisonTable({ summaries }: { summaries: readonly CycleSummar
 const useStyles = createStylesHook(({ colors }) => ({
   table: { flexDirection: 'row', gap: 0, padding: 0, overflow: 'hidden' },
   labels: { borderRightWidth: 1, borderColor: colors.border },
-  cell: { justifyContent: 'center', paddingLeft: spacing.sm },
+  cell: { justifyContent: 'center', paddingLeft: spacing.sm, paddingRight: 2 },
   header: { gap: 2, backgroundColor: colors.inset },
   row: { borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -10,7 +10,7 @@ import { HStack } from '@components/ui/Stack';
 import { Touchable } from '@components/ui/Touchable';
 import { UnsentLabel } from '@components/UnsentLabel';
 import { usePartner } from '@hooks/queries/useMembers';
-import { formatShortDate, joinDetails } from '@i18n/format';
+import { formatDate, joinDetails } from '@i18n/format';
 import { spacing } from '@theme/tokens';
 import { describeTimelineItem } from '../describeTimelineItem';
 import type { TimelineItem } from '../timelineItems';
@@ -58,7 +58,7 @@ export function TimelineRow({ item, currentDate, cycleDay }: TimelineRowProps): 
               color={isToday ? 'primary' : 'textTertiary'}
               align="right"
               style={styles.date}>
-              {isToday ? t('common.today') : formatShortDate(item.date, currentDate)}
+              {isToday ? t('common.today') : formatDate(item.date, 'monthDay')}
             </AppText>
           </HStack>
           {item.kind === 'visit' && <VisitResults details={item.details} />}
@@ -113,6 +113,6 @@ const styles = StyleSheet.create({
   day: { width: 40, alignItems: 'center', paddingTop: spacing.sm },
   fill: { flex: 1 },
   card: { gap: spacing.sm, paddingVertical: spacing.md },
-  date: { maxWidth: '40%' },
+  date: { maxWidth: '45%' },
   caption: { flexShrink: 1 },
 });

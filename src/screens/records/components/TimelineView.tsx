@@ -43,7 +43,7 @@ export function TimelineView({ cycle }: { cycle: Cycle }): ReactNode {
 }
 
 function useTimelineItems(cycle: Cycle): TimelineItem[] {
-  const visits = useVisitDetails();
+  const visits = useVisitDetails(cycle.id);
   const ivfRecords = useRecords('ivfRecord');
   const embryos = useRecords('embryo');
   const pregnancyTests = useRecords('pregnancyTest');

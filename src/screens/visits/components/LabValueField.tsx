@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { TextField } from '@components/form/TextField';
 import { Chip } from '@components/ui/Chip';
 import { IconButton } from '@components/ui/IconButton';
@@ -11,6 +11,8 @@ import { HStack, VStack } from '@components/ui/Stack';
 import { getLabKey, splitComparator, type Comparator, type LabTest } from '@domain/labValues';
 import type { VisitDetails } from '@domain/visits';
 import { formatLabValue, formatLabValueWithUnit } from '@i18n/visitText';
+import { createStylesHook } from '@theme/createStylesHook';
+import { radius, spacing } from '@theme/tokens';
 import type { VisitFormControl } from '../visitForm';
 import { getPreviousValueHint, type VisitHistory } from '../visitHistory';
 
@@ -40,6 +42,7 @@ export function LabValueField({
   onRemove,
 }: LabValueFieldProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const [name, unit] = useWatch({
     control,
@@ -55,7 +58,8 @@ export function LabValueField({
   }
 
   return (
-    <VStack gap="xs">
+    <VStack gap={showsDetails ? 'sm' : 'xs'} style={showsDetails && styles.details}>
+      {' '}
       {showsDetails && (
         <>
           <TextField
@@ -64,7 +68,6 @@ export function LabValueField({
             label={t('visits.lab.name')}
             autoCorrect={false}
             autoFocus={name === ''}
-            isInline
             onFocus={onSelect}
           />
           <TextField
@@ -74,7 +77,6 @@ export function LabValueField({
             suggestions={unitSuggestions}
             autoCapitalize="none"
             autoCorrect={false}
-            isInline
             onFocus={onSelect}
           />
         </>
@@ -132,4 +134,11 @@ function getLabValueText({ labValues }: VisitDetails, test: LabTest): string {
   return hasSameUnit ? formatLabValue(labValue) : formatLabValueWithUnit(labValue);
 }
 
-const styles = StyleSheet.create({ actions: { justifyContent: 'flex-end' } });
+const useStyles = createStylesHook(({ colors }) => ({
+  details: {
+    padding: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.background,
+  },
+  actions: { justifyContent: 'flex-end' },
+}));

@@ -10,6 +10,7 @@ import { HStack } from '@components/ui/Stack';
 import { useConfirm } from '@context/ConfirmProvider';
 import { createRecordId } from '@domain/records';
 import type { VisitDetails } from '@domain/visits';
+import { useCurrentDate } from '@hooks/useNow';
 import { createCostFormValues } from '@screens/costs/costForm';
 import { createSemenAnalysisRow } from '../resultSchemas';
 import { getCostPlacement } from '../visitChanges';
@@ -34,19 +35,20 @@ export function OptionalSections({
 }: OptionalSectionsProps): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const currentDate = useCurrentDate();
   const analyses = useFieldArray({ control, name: 'semenAnalyses', keyName: 'key' });
   const costs = useFieldArray({ control, name: 'costs', keyName: 'key' });
   const storedIds = [...(stored?.semenAnalyses ?? []), ...(stored?.costs ?? [])].map(
     ({ id }) => id,
   );
-  const { date, cycleId } = history.position;
 
   function addAnalysis(): void {
     analyses.append(createSemenAnalysisRow(createRecordId()), { shouldFocus: false });
   }
 
   function addCost(): void {
-    const row = { id: createRecordId(), fields: createCostFormValues(date, cycleId) };
+    // Saving replaces this date and cycle with those of the visit.
+    const row = { id: createRecordId(), fields: createCostFormValues(currentDate, null) };
     costs.append(row, { shouldFocus: false });
   }
 

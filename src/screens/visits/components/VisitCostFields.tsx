@@ -2,18 +2,18 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField } from '@components/form/ChoiceField';
+import { CostCategoryFields } from '@components/form/CostCategoryFields';
 import { RoleField } from '@components/form/RoleField';
 import { TextField } from '@components/form/TextField';
 import { AppText } from '@components/ui/AppText';
 import { IconButton } from '@components/ui/IconButton';
 import { HStack, VStack } from '@components/ui/Stack';
-import { COST_CATEGORIES } from '@domain/costs';
 import { collectSuggestions } from '@domain/suggestions';
 import { useRecords } from '@hooks/queries/useRecords';
 import { formatDate } from '@i18n/format';
 import { createStylesHook } from '@theme/createStylesHook';
 import { spacing } from '@theme/tokens';
+import { getDefaultPayee } from '../visitChanges';
 import type { VisitFormControl } from '../visitForm';
 
 interface VisitCostFieldsProps {
@@ -51,32 +51,17 @@ export function VisitCostFields({
         autoFocus={isNew}
         isInline
       />
-      <ChoiceField
+      <CostCategoryFields
         control={control}
         name={`${path}.category`}
-        label={t('costs.category')}
-        layout="row"
-        options={COST_CATEGORIES.map((value) => ({ value, label: t(`costs.categories.${value}`) }))}
+        deductibleName={`${path}.isDeductible`}
       />
-      {category === 'other' && (
-        <ChoiceField
-          control={control}
-          name={`${path}.isDeductible`}
-          label={t('costs.deductible.label')}
-          hint={t('costs.deductible.hint')}
-          layout="row"
-          options={[
-            { value: 'yes', label: t('costs.deductible.yes') },
-            { value: 'no', label: t('costs.deductible.no') },
-          ]}
-        />
-      )}
       <TextField
         control={control}
         name={`${path}.payee`}
         label={t('costs.payee')}
-        placeholder={clinic || t('costs.payeePlaceholder')}
-        suggestions={payees.filter((payee) => payee !== clinic)}
+        placeholder={getDefaultPayee(category, clinic) || t('costs.payeePlaceholder')}
+        suggestions={payees}
       />
       {asksRecipient && (
         <RoleField control={control} name={`${path}.recipientRole`} label={t('costs.recipient')} />

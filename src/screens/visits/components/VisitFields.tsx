@@ -1,13 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { DateTimeField } from '@components/form/DateTimeField';
+import { DateAndTimeFields } from '@components/form/DateAndTimeFields';
 import { FieldFrame } from '@components/form/FieldFrame';
 import { TextField } from '@components/form/TextField';
 import { Chip } from '@components/ui/Chip';
 import { ChipRow } from '@components/ui/ChipRow';
-import { HStack } from '@components/ui/Stack';
 import { collectSuggestions } from '@domain/suggestions';
 import { VISIT_PURPOSES } from '@domain/visits';
 import { useRecords } from '@hooks/queries/useRecords';
@@ -19,22 +17,10 @@ export function VisitFields({ control }: { control: VisitFormControl }): ReactNo
   const visits = useRecords('visit');
   const clinics = useMemo(() => collectSuggestions(visits, (visit) => visit.clinic), [visits]);
   const { field: purposeField } = useController({ control, name: 'purpose' });
+  const { fieldState: purposeTextState } = useController({ control, name: 'purposeText' });
   return (
     <>
-      <HStack gap="sm" align="flex-start">
-        <View style={styles.date}>
-          <DateTimeField control={control} name="date" mode="date" label={t('common.date')} />
-        </View>
-        <View style={styles.time}>
-          <DateTimeField
-            control={control}
-            name="time"
-            mode="time"
-            label={t('common.time')}
-            isOptional
-          />
-        </View>
-      </HStack>
+      <DateAndTimeFields control={control} name="date" timeName="time" label={t('common.date')} />
       <TextField
         control={control}
         name="clinic"
@@ -54,11 +40,9 @@ export function VisitFields({ control }: { control: VisitFormControl }): ReactNo
           ))}
         </ChipRow>
       </FieldFrame>
-      {purposeField.value === 'other' && (
+      {(purposeField.value === 'other' || purposeTextState.invalid) && (
         <TextField control={control} name="purposeText" label={t('visits.purposeText')} />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ date: { flex: 4 }, time: { flex: 3 } });
