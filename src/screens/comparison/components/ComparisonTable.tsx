@@ -47,7 +47,7 @@ export function ComparisonTable({ summaries }: { summaries: readonly CycleSummar
             {title}
           </AppText>
           <AppText {...TEXT_PROPS} numberOfLines={1} variant="tab" color="textSecondary">
-            {formatDate(summary.cycle.startDate, 'full')}
+            {formatDate(summary.cycle.startDate, 'shortMonth')}
           </AppText>
         </View>
         {rows.map(({ metric, getText }) => {
