@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabPage } from '@components/TabPage';
 import { Chip } from '@components/ui/Chip';
@@ -12,7 +12,7 @@ import { findCycleOnDate, getMonthRange } from './calendarDates';
 import { AddToDaySheet } from './components/AddToDaySheet';
 import { DayAgenda } from './components/DayAgenda';
 import { MonthCard } from './components/MonthCard';
-import { buildDayMarkers } from './dayMarkers';
+import { buildMonthDays } from './monthDays';
 
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +29,22 @@ export function CalendarScreen(): ReactNode {
     () => allItems.filter(({ date }) => date >= startDate && date <= endDate),
     [allItems, startDate, endDate],
   );
-  const markersByDate = useMemo(() => buildDayMarkers(items, doses), [items, doses]);
+  const daysByDate = useMemo(
+    () => buildMonthDays({ range: { startDate, endDate }, currentDate, items, doses }, t),
+    [currentDate, doses, endDate, items, startDate, t],
+  );
+  const agendaProps = useMemo(
+    () => ({
+      date: selectedDate,
+      cycle,
+      items: items.filter(({ date }) => date === selectedDate),
+      doses: doses.filter(({ date }) => date === selectedDate),
+      onAdd: () => setIsAddSheetVisible(true),
+    }),
+    [cycle, doses, items, selectedDate],
+  );
+  // The grid answers a tap first, and the day's rows follow in the next frame.
+  const deferredAgendaProps = useDeferredValue(agendaProps);
 
   const headerActions = (
     <>
@@ -46,16 +61,10 @@ export function CalendarScreen(): ReactNode {
       <MonthCard
         selectedDate={selectedDate}
         currentDate={currentDate}
-        markersByDate={markersByDate}
+        daysByDate={daysByDate}
         onSelectDate={setPickedDate}
       />
-      <DayAgenda
-        date={selectedDate}
-        cycle={cycle}
-        items={items.filter(({ date }) => date === selectedDate)}
-        doses={doses.filter(({ date }) => date === selectedDate)}
-        onAdd={() => setIsAddSheetVisible(true)}
-      />
+      <DayAgenda {...deferredAgendaProps} />
       {isAddSheetVisible && (
         <AddToDaySheet
           date={selectedDate}

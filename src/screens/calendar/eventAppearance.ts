@@ -7,7 +7,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Target from 'lucide-react-native/icons/target';
 import type { EventKind } from '@domain/calendar';
 import type { Tone } from '@theme/tones';
-import type { MarkerKind } from './dayMarkers';
+import type { MarkerKind } from './monthDays';
 
 export const EVENT_ICONS: Record<EventKind, LucideIcon> = {
   visit: Stethoscope,

@@ -6,7 +6,7 @@ import { Dot } from '@components/ui/Dot';
 import { HStack } from '@components/ui/Stack';
 import { createStylesHook } from '@theme/createStylesHook';
 import { radius, spacing } from '@theme/tokens';
-import { MARKER_KINDS } from '../dayMarkers';
+import { MARKER_KINDS } from '../monthDays';
 import { getKindTone } from '../eventAppearance';
 
 export const CalendarLegend = memo(function CalendarLegend(): ReactNode {

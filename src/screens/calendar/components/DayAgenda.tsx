@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DoseRow } from '@components/doses/DoseRow';
 import { Row } from '@components/ui/Row';
@@ -26,7 +26,13 @@ interface DayAgendaProps {
   onAdd: () => void;
 }
 
-export function DayAgenda({ date, cycle, items, doses, onAdd }: DayAgendaProps): ReactNode {
+export const DayAgenda = memo(function DayAgenda({
+  date,
+  cycle,
+  items,
+  doses,
+  onAdd,
+}: DayAgendaProps): ReactNode {
   const { t } = useTranslation();
   const follicles = useRecords('follicle');
   const labValues = useRecords('labValue');
@@ -70,4 +76,4 @@ export function DayAgenda({ date, cycle, items, doses, onAdd }: DayAgendaProps):
       </RowGroup>
     </>
   );
-}
+});

@@ -1,23 +1,18 @@
 import { createContext, memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
-import { AppText } from '@components/ui/AppText';
 import { Dot } from '@components/ui/Dot';
 import { Touchable } from '@components/ui/Touchable';
 import { useRequiredContext } from '@context/useRequiredContext';
-import { formatDate } from '@i18n/format';
-import { i18n } from '@i18n/i18n';
 import { createStylesHook } from '@theme/createStylesHook';
-import { radius } from '@theme/tokens';
+import { radius, typography } from '@theme/tokens';
 import { useTheme } from '@theme/useTheme';
-import type { DayMarker } from '../dayMarkers';
+import type { MonthDay } from '../monthDays';
 import { getKindTone } from '../eventAppearance';
 
 export interface MonthState {
   selectedDate: string;
-  currentDate: string;
-  markersByDate: ReadonlyMap<string, DayMarker[]>;
+  daysByDate: ReadonlyMap<string, MonthDay>;
   onSelectDate: (date: string) => void;
 }
 
@@ -26,65 +21,56 @@ export const MonthContext = createContext<MonthState | null>(null);
 MonthContext.displayName = 'MonthContext';
 
 export function DayCell({ date }: { date?: DateData }): ReactNode {
-  const { selectedDate, currentDate, markersByDate, onSelectDate } =
-    useRequiredContext(MonthContext);
+  const { selectedDate, daysByDate, onSelectDate } = useRequiredContext(MonthContext);
   return (
-    date && (
-      <DayButton
-        date={date.dateString}
-        markers={markersByDate.get(date.dateString)}
-        isSelected={date.dateString === selectedDate}
-        isToday={date.dateString === currentDate}
-        onSelectDate={onSelectDate}
-      />
-    )
+    <DayButton
+      day={date && daysByDate.get(date.dateString)}
+      isSelected={date?.dateString === selectedDate}
+      onSelectDate={onSelectDate}
+    />
   );
 }
 
 interface DayButtonProps {
-  date: string;
-  markers: DayMarker[] | undefined;
+  /** Undefined for one render after the month changes, until the library follows. */
+  day: MonthDay | undefined;
   isSelected: boolean;
-  isToday: boolean;
   onSelectDate: (date: string) => void;
 }
 
 const DayButton = memo(function DayButton({
-  date,
-  markers = [],
+  day,
   isSelected,
-  isToday,
   onSelectDate,
 }: DayButtonProps): ReactNode {
-  const { t } = useTranslation();
   const { tones } = useTheme();
   const styles = useStyles();
+  if (!day) {
+    return null;
+  }
+  const { date, label, isToday, markers } = day;
   const expectedMarker = markers.find((marker) => marker.isExpected);
-  const ringStyle = expectedMarker && [
-    styles.ring,
-    { borderColor: tones[getKindTone(expectedMarker.kind)].accent },
-  ];
-  const labels = [
-    formatDate(date, 'long'),
-    isToday && t('common.today'),
-    ...markers.map(getMarkerLabel),
-  ];
-  const unselectedColor = isToday ? 'primary' : 'text';
+  const ringColor = expectedMarker && tones[getKindTone(expectedMarker.kind)].accent;
 
   return (
     <Touchable
-      aria-label={labels.filter(Boolean).join(', ')}
+      aria-label={label}
       aria-selected={isSelected}
       onPress={() => onSelectDate(date)}
       style={styles.cell}>
       <View style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}>
-        <AppText
-          variant={isSelected || isToday ? 'bodyStrong' : 'body'}
-          color={isSelected ? 'onPrimary' : unselectedColor}
-          maxFontSizeMultiplier={1.3}>
+        <Text
+          maxFontSizeMultiplier={1.3}
+          style={[
+            styles.number,
+            isToday && styles.todayNumber,
+            isSelected && styles.selectedNumber,
+          ]}>
           {Number(date.slice(8))}
-        </AppText>
-        {ringStyle && <View style={[ringStyle, isSelected && styles.outerRing]} />}
+        </Text>
+        {ringColor && (
+          <View style={[styles.ring, isSelected && styles.outerRing, { borderColor: ringColor }]} />
+        )}
       </View>
       <View testID="day-dots" style={styles.dots}>
         {markers.map(({ kind }) => (
@@ -93,11 +79,16 @@ const DayButton = memo(function DayButton({
       </View>
     </Touchable>
   );
-});
+}, canSkipRender);
 
-function getMarkerLabel({ kind, isExpected }: DayMarker): string {
-  const label = i18n.t(`calendar.kinds.${kind}`);
-  return isExpected ? i18n.t('calendar.expectedKind', { kind: label }) : label;
+/** Skipping the render without a `day` keeps the views mounted for the next month to reuse. */
+function canSkipRender(previous: DayButtonProps, next: DayButtonProps): boolean {
+  return (
+    next.day === undefined ||
+    (next.day === previous.day &&
+      next.isSelected === previous.isSelected &&
+      next.onSelectDate === previous.onSelectDate)
+  );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
@@ -111,6 +102,9 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   today: { backgroundColor: colors.primaryTint },
   selected: { backgroundColor: colors.primary },
+  number: { ...typography.body, color: colors.text },
+  todayNumber: { ...typography.bodyStrong, color: colors.primary },
+  selectedNumber: { ...typography.bodyStrong, color: colors.onPrimary },
   ring: {
     position: 'absolute',
     inset: 0,

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
@@ -9,9 +9,11 @@ import { AppText } from '@components/ui/AppText';
 import { Card } from '@components/ui/Card';
 import { IconButton } from '@components/ui/IconButton';
 import { HStack } from '@components/ui/Stack';
+import { useLanguage } from '@hooks/useLanguage';
 import { formatDate } from '@i18n/format';
 import { spacing } from '@theme/tokens';
 import { getDateInOtherMonth, getMonthStart } from '../calendarDates';
+import { setCalendarLanguage } from '../calendarLocale';
 import { CalendarLegend } from './CalendarLegend';
 import { DayCell, MonthContext, type MonthState } from './DayCell';
 
@@ -20,10 +22,16 @@ const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 
 const SWIPE_ACTIVATION_DISTANCE = 16;
 const MIN_SWIPE_DISTANCE = 32;
 
-export function MonthCard(monthState: MonthState): ReactNode {
+export function MonthCard({
+  currentDate,
+  ...monthState
+}: MonthState & { currentDate: string }): ReactNode {
   const { t } = useTranslation();
-  const { selectedDate, currentDate, onSelectDate } = monthState;
+  const { selectedDate, onSelectDate } = monthState;
+  const language = useLanguage();
   const monthStart = getMonthStart(selectedDate);
+
+  useEffect(() => setCalendarLanguage(language), [language]);
 
   function changeMonth(monthCount: number): void {
     onSelectDate(getDateInOtherMonth(selectedDate, monthCount, currentDate));
@@ -51,7 +59,7 @@ export function MonthCard(monthState: MonthState): ReactNode {
         />
         <AppText
           role="heading"
-          aria-live="polite"
+
           variant="heading"
           align="center"
           style={styles.fill}>
@@ -67,16 +75,7 @@ export function MonthCard(monthState: MonthState): ReactNode {
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <View collapsable={false}>
           <MonthContext value={monthState}>
-            {/* The library reads `current` only when it mounts. */}
-            <Calendar
-              key={monthStart}
-              current={monthStart}
-              hideExtraDays
-              theme={CALENDAR_THEME}
-              style={styles.calendar}
-              customHeader={WeekdayHeader}
-              dayComponent={DayCell}
-            />
+            <MonthGrid monthStart={monthStart} />
           </MonthContext>
         </View>
       </GestureDetector>
@@ -85,7 +84,25 @@ export function MonthCard(monthState: MonthState): ReactNode {
   );
 }
 
-function WeekdayHeader(): ReactNode {
+const MonthGrid = memo(function MonthGrid({ monthStart }: { monthStart: string }): ReactNode {
+  // Despite its name, `initialDate` sets the month whenever it changes.
+  return (
+    <Calendar
+      initialDate={monthStart}
+      hideExtraDays
+      theme={CALENDAR_THEME}
+      style={styles.calendar}
+      customHeader={renderWeekdays}
+      dayComponent={DayCell}
+    />
+  );
+});
+
+function renderWeekdays(): ReactNode {
+  return <WeekdayHeader />;
+}
+
+const WeekdayHeader = memo(function WeekdayHeader(): ReactNode {
   const { t } = useTranslation();
   return (
     <HStack aria-hidden style={styles.weekdays}>
@@ -102,7 +119,7 @@ function WeekdayHeader(): ReactNode {
       ))}
     </HStack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: spacing.xs },
