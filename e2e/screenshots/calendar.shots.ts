@@ -9,6 +9,10 @@ test('the calendar', async ({ openPhone, demoCouple, capture, t }) => {
   await pressTab(phone, t('common.tabs.Calendar'));
   await capture(phone, 'calendar');
 
+  await pressButton(phone, t('calendar.previousMonth'));
+  await capture(phone, 'calendar-previous-month');
+  await pressButton(phone, t('common.today'));
+
   await pressButton(phone, t('calendar.add.label'));
   await capture(phone, 'calendar-add-sheet');
   await pressText(phone, t('calendar.add.event'));
