@@ -19,7 +19,8 @@ async function scrollToText(phone: Page, text: string): Promise<void> {
 
 test('doses and plans', async ({ openPhone, demoCouple, capture, t }) => {
   const phone = await openPhone(demoCouple.patient);
-  await getText(phone, 'Second retrieval').waitFor();
+  await getText(phone, t('medicines.agenda.homeTitle')).waitFor();
+  await capture(phone, 'medicines-home');
   await pressTab(phone, t('common.tabs.Medicines'));
   await capture(phone, 'medicines-doses');
   await scrollToText(phone, t('medicines.agenda.upcoming'));
@@ -63,11 +64,13 @@ test('overdue doses, abroad', async ({ openPhone, capture, t }) => {
     now: '2027-01-16T12:00:00+09:00',
     timezoneId: 'Asia/Bangkok',
   });
+  await getText(phone, t('medicines.agenda.overdue')).waitFor();
+  await capture(phone, 'medicines-home-overdue');
   await pressTab(phone, t('common.tabs.Medicines'));
   await getText(phone, t('medicines.agenda.upcoming')).waitFor();
   await capture(phone, 'medicines-overdue');
 
-  await pressText(phone, t('medicines.agenda.older', { count: 4 }));
+  await pressButton(phone, t('medicines.agenda.older', { count: 4 }));
   await capture(phone, 'medicines-older');
   await getText(phone, 'Utrogestan vaginal capsules 200 mg').last().click();
   await capture(phone, 'medicines-dose-overdue');

@@ -30,7 +30,7 @@ interface DoseRowProps {
   dose: Dose;
   /**
    * `day` is a list under one date. `agenda` names any day but today, and leaves the question
-   * about an overdue dose to its section. `history` always names the day.
+   * about an overdue dose to its section. `history` is one plan's, and leads with the day.
    */
   list?: 'day' | 'agenda' | 'history';
 }
@@ -47,6 +47,7 @@ export const DoseRow = memo(function DoseRow({ dose, list = 'day' }: DoseRowProp
   const question = useOverdueQuestion([dose]);
 
   const isPending = dose.state === 'pending';
+  const isHistory = list === 'history';
   const title = getDoseTitle(dose);
   const timeText =
     list === 'day'
@@ -54,7 +55,7 @@ export const DoseRow = memo(function DoseRow({ dose, list = 'day' }: DoseRowProp
       : getDoseDateTimeText(dose, clock, { omitsToday: list === 'agenda' });
   const accessibilityLabel = `${title}, ${timeText}`;
   const detail = joinDetails([
-    timeText,
+    isHistory ? dose.dose : timeText,
     isPending ? t(`medicines.types.${dose.plan.type}`) : getDoseStateText(dose, user.id, members),
     isPending && ownerName && t('medicines.forOwner', { name: ownerName }),
   ]);
@@ -79,7 +80,7 @@ export const DoseRow = memo(function DoseRow({ dose, list = 'day' }: DoseRowProp
           variant="bodyStrong"
           color={dose.state === 'skipped' ? 'textTertiary' : 'text'}
           style={dose.state === 'skipped' && styles.skipped}>
-          {title}
+          {isHistory ? timeText : title}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {detail}

@@ -69,6 +69,15 @@ describe('moving a time across midnight', () => {
     );
   });
 
+  it.each([
+    ['23:00', '00:30', ['12 00:30', '13 00:30', '14 00:30']],
+    ['00:30', '23:00', ['11 00:30', '11 23:00', '12 23:00']],
+  ])('keeps the three doses of a course for %s to %s', (previousTime, time, expectedTimes) => {
+    const records = buildDoseRecords({ times: buildTimes(previousTime), endDate: '2027-01-13' });
+
+    expect(listTimes(editPlan(records, { times: [time] }, NOON), 20)).toEqual(expectedTimes);
+  });
+
   it('adds no dose to a night whose dose was logged early', () => {
     const logs = [buildDoseLog({ scheduledAt: toTokyoInstant('11 23:00') })];
     const records = { ...buildDoseRecords({ times: buildTimes('23:00') }), logs };

@@ -55,8 +55,28 @@ export function reviseSchedules(
     );
   }
   const isDaily = edit.intervalDays === 1 && !isOnce(fields);
-  const timing = isDaily ? resolveMidnightMoves(state, previousTimes, fields) : fields;
-  return appendSchedule(planSchedules, { ...fields, ...timing });
+  if (!isDaily) {
+    return appendSchedule(planSchedules, fields);
+  }
+  return appendSchedule(planSchedules, {
+    ...fields,
+    ...resolveMidnightMoves(state, previousTimes, fields),
+    endDate: getLastNightDate(replacedSchedule, fields),
+  });
+}
+
+/** When a plan's only time moves across midnight, an unedited `endDate` follows it. */
+function getLastNightDate(previous: Regimen, { times, startDate, endDate }: Regimen): string | null {
+  const [previousTime, time, ...otherTimes] = [...previous.times, ...times].map((entry) => entry.time);
+  const hasOneTime = times.length === 1 && otherTimes.length === 0;
+  if (!hasOneTime || !previousTime || !time || !crossesMidnight(previousTime, time)) {
+    return endDate;
+  }
+  if (endDate === null || endDate !== previous.endDate) {
+    return endDate;
+  }
+  const shiftedDate = fromEpochDay(toEpochDay(endDate) + (time < previousTime ? 1 : -1));
+  return shiftedDate < startDate ? endDate : shiftedDate;
 }
 
 /** The schedule at `instant`, or the last one before it if that is a stop. */

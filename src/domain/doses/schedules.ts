@@ -67,14 +67,12 @@ export function mayHaveDosesAfter(
   planSchedules: readonly MedicationSchedule[],
   date: string,
 ): boolean {
-  const earlierStops = planSchedules.filter(
-    (schedule) => isStop(schedule) && schedule.effectiveAt < date,
-  );
+  const earlierSchedules = planSchedules.filter((schedule) => schedule.effectiveAt < date);
   return planSchedules.some(
     (schedule) =>
       !isStop(schedule) &&
       (schedule.endDate ?? date) >= date &&
-      !earlierStops.some((stop) => stop.effectiveAt > schedule.effectiveAt),
+      !earlierSchedules.some((successor) => successor.effectiveAt > schedule.effectiveAt),
   );
 }
 

@@ -53,6 +53,7 @@ export const medicines = {
     title: 'Dose',
     skip: 'Skip',
     undo: 'Undo',
+    undoThis: 'Undo',
     skipLabel: 'Skip {{dose}}',
     undoLabel: 'Undo {{dose}}',
     markDone: 'Mark as done',

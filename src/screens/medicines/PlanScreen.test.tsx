@@ -21,7 +21,12 @@ async function stopPlan(): Promise<void> {
 it('lists the doses so far', async () => {
   await openPlan();
 
-  expect(await screen.findByText('Mon, Jan 11 21:00 · Done at 21:05')).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('checkbox', {
+      name: 'Gonal-f 150 IU, Mon, Jan 11 21:00',
+      checked: true,
+    }),
+  ).toBeOnTheScreen();
 });
 
 it('has no next dose after a stop', async () => {

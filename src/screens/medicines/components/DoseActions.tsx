@@ -18,7 +18,7 @@ export function DoseActions({ dose }: { dose: Dose }): ReactNode {
     return (
       <Button
         variant="neutral"
-        label={t('medicines.dose.undo')}
+        label={t('medicines.dose.undoThis')}
         onPress={() => void logDose(dose, 'pending')}
       />
     );
