@@ -66,8 +66,13 @@ export function reviseSchedules(
 }
 
 /** When a plan's only time moves across midnight, an unedited `endDate` follows it. */
-function getLastNightDate(previous: Regimen, { times, startDate, endDate }: Regimen): string | null {
-  const [previousTime, time, ...otherTimes] = [...previous.times, ...times].map((entry) => entry.time);
+function getLastNightDate(
+  previous: Regimen,
+  { times, startDate, endDate }: Regimen,
+): string | null {
+  const [previousTime, time, ...otherTimes] = [...previous.times, ...times].map(
+    (entry) => entry.time,
+  );
   const hasOneTime = times.length === 1 && otherTimes.length === 0;
   if (!hasOneTime || !previousTime || !time || !crossesMidnight(previousTime, time)) {
     return endDate;
