@@ -58,7 +58,7 @@ def send_valid_request(phone, method, path, couple_id):
 
 @pytest.mark.parametrize(("method", "path"), PRIVATE_OPERATIONS)
 def test_operation_needs_a_token(client, method, path):
-    response = client.open(path.format(id="a", code="A"), method=method)
+    response = client.open(path.format(id="a", code="A", installation_id="a"), method=method)
 
     assert get_error(response) == (401, "unauthorized")
 
