@@ -25,8 +25,22 @@ export function listPlanSchedules(
   schedules: readonly MedicationSchedule[],
 ): MedicationSchedule[] {
   return sortBy(
-    schedules.filter((schedule) => schedule.planId === plan.id),
+    omitCancelledSchedules(schedules.filter((schedule) => schedule.planId === plan.id)),
     ({ effectiveAt, updatedAt, id }) => `${effectiveAt} ${updatedAt} ${id}`,
+  );
+}
+
+/**
+ * A stop deletes the later schedules that its phone knows. This drops those that it had not yet
+ * received, which would otherwise restart the plan.
+ */
+function omitCancelledSchedules(
+  planSchedules: readonly MedicationSchedule[],
+): MedicationSchedule[] {
+  const stops = planSchedules.filter(isStop);
+  return planSchedules.filter(
+    ({ effectiveAt, updatedAt }) =>
+      !stops.some((stop) => stop.effectiveAt < effectiveAt && stop.updatedAt > updatedAt),
   );
 }
 
@@ -67,8 +81,9 @@ export function mayHaveDosesAfter(
   planSchedules: readonly MedicationSchedule[],
   date: string,
 ): boolean {
-  const earlierSchedules = planSchedules.filter((schedule) => schedule.effectiveAt < date);
-  return planSchedules.some(
+  const validSchedules = omitCancelledSchedules(planSchedules);
+  const earlierSchedules = validSchedules.filter((schedule) => schedule.effectiveAt < date);
+  return validSchedules.some(
     (schedule) =>
       !isStop(schedule) &&
       (schedule.endDate ?? date) >= date &&

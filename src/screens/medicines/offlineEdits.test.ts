@@ -55,6 +55,11 @@ function moveTime(time: string, fields: Partial<ScheduleFormValues> = {}) {
     submitPlanForm(phone, {}, { times: [{ id: 'row', time }], ...fields });
 }
 
+function stopPlan(phone: SyncPhone): Promise<void> {
+  const { schedules } = getDoseRecords(phone);
+  return phone.saveChanges(buildStopChanges(plan, schedules, phone.clock.getNow()));
+}
+
 function renamePlan(phone: SyncPhone): Promise<void> {
   return submitPlanForm(phone, { name: 'Gonal-f pen' });
 }
@@ -114,12 +119,15 @@ it("keeps the partner's dose change when the plan is renamed offline", async () 
 });
 
 it("keeps the partner's stop when the plan is renamed offline", async () => {
-  const stopPlan = (phone: SyncPhone) =>
-    phone.saveChanges(
-      buildStopChanges(plan, getDoseRecords(phone).schedules, phone.clock.getNow()),
-    );
-
   const phones = await editOffline(stopPlan, renamePlan);
+
+  expect(phones.map((records) => listJanuaryDoses(records, 11, 20))).toEqual([[], []]);
+});
+
+it('stays stopped although the other phone had planned a later change', async () => {
+  const planChange = moveTime('20:00', { effective: 'date', effectiveDate: '2027-01-15' });
+
+  const phones = await editOffline(planChange, stopPlan);
 
   expect(phones.map((records) => listJanuaryDoses(records, 11, 20))).toEqual([[], []]);
 });
