@@ -59,7 +59,6 @@ export function LabValueField({
 
   return (
     <VStack gap={showsDetails ? 'sm' : 'xs'} style={showsDetails && styles.details}>
-      {' '}
       {showsDetails && (
         <>
           <TextField
