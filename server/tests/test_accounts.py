@@ -60,6 +60,20 @@ def test_deleted_accounts_token_is_refused(patient, partner):
     assert get_error(partner.put_record("cycle")) == (401, "unauthorized")
 
 
+def test_sync_tells_another_phone_that_the_account_is_deleted(patient, sign_in):
+    other_phone = sign_in("Aoi")
+
+    patient.request("DELETE", "/account")
+
+    assert get_error(other_phone.request("GET", "/sync")) == (401, "account_deleted")
+
+
+def test_sync_does_not_report_a_revoked_session_as_a_deleted_account(patient):
+    patient.request("POST", "/auth/sign-out")
+
+    assert get_error(patient.request("GET", "/sync")) == (401, "unauthorized")
+
+
 @pytest.mark.parametrize("is_patient_leaving", [True, False])
 def test_remaining_member_keeps_everything_and_is_the_patient(patient, partner, is_patient_leaving):
     leaving, remaining = (patient, partner) if is_patient_leaving else (partner, patient)
@@ -73,7 +87,9 @@ def test_remaining_member_keeps_everything_and_is_the_patient(patient, partner, 
     assert len(remaining.get_couple()["members"]) == 1
 
 
-def test_deleting_the_last_member_leaves_only_ip_counters(client, patient, partner, services):
+def test_deleting_the_last_member_leaves_only_ids_and_ip_counters(
+    client, patient, partner, services
+):
     patient.save_one_of_each_type()
     patient.save({**build_upsert("cycle"), "mutationId": "m1"})
     patient.delete_record("cost")
@@ -83,7 +99,7 @@ def test_deleting_the_last_member_leaves_only_ip_counters(client, patient, partn
 
     patient.request("DELETE", "/account")
 
-    assert count_rows(services.engine) == {"rate_limit_counters": 2}
+    assert count_rows(services.engine) == {"deleted_accounts": 2, "rate_limit_counters": 2}
 
 
 def test_new_account_of_a_deleted_address_is_empty(patient, partner, sign_in):

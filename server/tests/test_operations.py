@@ -74,6 +74,15 @@ def test_phone_that_synced_after_the_dump_converges(app, patient, partner, back_
     assert {record["id"] for record in page["records"]} == {"cycle-1", "new-visit"}
 
 
+def test_account_that_a_restore_removed_is_not_reported_as_deleted(sign_in, back_up):
+    restore = back_up()
+    phone = sign_in("Aoi")
+
+    restore()
+
+    assert get_error(phone.request("GET", "/sync")) == (401, "unauthorized")
+
+
 def test_restore_cancels_open_invites(app, patient):
     patient.create_invite()
 

@@ -24,6 +24,7 @@ class ErrorCode(StrEnum):
     MALFORMED_REQUEST = "malformed_request", 400, "The request or its JSON body cannot be parsed."
     INVALID_CODE = "invalid_code", 400, "The sign-in code is wrong, expired or already used."
     UNAUTHORIZED = "unauthorized", 401, "The bearer token is missing, invalid or revoked."
+    ACCOUNT_DELETED = "account_deleted", 401, "The account of the bearer token has been deleted."
     HTTPS_REQUIRED = "https_required", 403, "The request did not use HTTPS."
     NOT_PATIENT = "not_patient", 403, "The caller is not the couple's patient."
     NOT_FOUND = "not_found", 404, "No route matches the URL."

@@ -21,3 +21,14 @@ class User(Model):
     notify_enabled: Mapped[bool] = mapped_column(default=True)
     shows_medicine_names: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]
+
+
+class DeletedAccount(Model):
+    """Proves a deletion to the account's other phones, which then erase their data.
+
+    The absence of a user proves nothing: a restore from backup also removes users.
+    """
+
+    __tablename__ = "deleted_accounts"
+
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)

@@ -4,7 +4,7 @@ from uuid import uuid4
 from sqlalchemy import Connection, delete, insert, select, update
 
 from tomoni.accounts import schemas
-from tomoni.accounts.models import User
+from tomoni.accounts.models import DeletedAccount, User
 from tomoni.auth.caller import load_caller, lock_caller_couple
 from tomoni.auth.models import Session, SignInCode
 from tomoni.auth.sessions import revoke_sessions
@@ -66,6 +66,7 @@ def delete_account(services: Services, session_id: SessionId) -> None:
         delete_counters(connection, services.config, [email, user_id])
         revoke_sessions(connection, Session.user_id == user_id)
         connection.execute(delete(User).where(User.id == user_id))
+        connection.execute(insert(DeletedAccount).values(user_id=user_id))
 
         remaining_ids = [member_id for member_id in couple.member_ids if member_id != user_id]
         if remaining_ids:
@@ -73,3 +74,9 @@ def delete_account(services: Services, session_id: SessionId) -> None:
             publish_change(connection, remaining_ids)
         else:
             delete_couple(connection, couple.id)
+
+
+def is_account_deleted(services: Services, user_id: UserId) -> bool:
+    with services.engine.connect() as connection:
+        query = select(DeletedAccount).where(DeletedAccount.user_id == user_id)
+        return connection.execute(query).first() is not None

@@ -7,18 +7,23 @@ session id into a user (`tomoni.auth.caller`) check the session's row, in the ro
 from apiflask import HTTPTokenAuth
 from flask import g
 
-from tomoni.auth.tokens import decode_token
+from tomoni.auth.tokens import TokenClaims, decode_token
 from tomoni.database import SessionId
 from tomoni.services import get_services
 
 
 def _verify_token(token: str | None) -> bool:
-    g.session_id = decode_token(get_services().config, token or "").session_id
+    g.token_claims = decode_token(get_services().config, token or "")
     return True
 
 
+def get_token_claims() -> TokenClaims:
+    claims: TokenClaims = g.token_claims
+    return claims
+
+
 def get_session_id() -> SessionId:
-    return SessionId(g.session_id)
+    return get_token_claims().session_id
 
 
 bearer_auth = HTTPTokenAuth()

@@ -1,7 +1,10 @@
 from apiflask import APIBlueprint
 from flask import Response
 
-from tomoni.auth.bearer import bearer_auth, get_session_id
+from tomoni.accounts.service import is_account_deleted
+from tomoni.auth.bearer import bearer_auth, get_token_claims
+from tomoni.errors import ApiError, ErrorCode
+from tomoni.openapi import describe_errors
 from tomoni.responses import build_json_response
 from tomoni.services import get_services
 from tomoni.sync import service
@@ -15,7 +18,14 @@ blueprint = APIBlueprint("sync", __name__)
 @blueprint.auth_required(bearer_auth)
 @blueprint.input(SyncQuery, location="query", arg_name="query")
 @blueprint.output(SyncPage)
+@blueprint.doc(responses=describe_errors(ErrorCode.ACCOUNT_DELETED))
 def get_sync_page(query: SyncQuery) -> Response:
     """Return the records and tombstones that changed after the cursor."""
     cursor = Cursor.parse(query.since) if query.since else None
-    return build_json_response(service.render_sync_page(get_services(), get_session_id(), cursor))
+    user_id, session_id = get_token_claims()
+    try:
+        return build_json_response(service.render_sync_page(get_services(), session_id, cursor))
+    except ApiError as error:
+        if error.code is ErrorCode.UNAUTHORIZED and is_account_deleted(get_services(), user_id):
+            raise ApiError(ErrorCode.ACCOUNT_DELETED) from None
+        raise
