@@ -11,18 +11,19 @@ from tomoni.couples.membership import COUPLE_STATE_COLUMNS, CoupleState
 from tomoni.couples.models import Couple
 from tomoni.database import SessionId, UserId
 from tomoni.errors import ApiError, ErrorCode
+from tomoni.prepared_statements import PreparedStatement
 
 IS_CURRENT_SESSION = and_(
     Session.id == bindparam("session_id"), Session.expires_at > bindparam("now")
 )
 
 _SELECT_CALLER = (
-    select(User.id, *COUPLE_STATE_COLUMNS)
+    select(User.id.label("user_id"), *COUPLE_STATE_COLUMNS)
     .join_from(Session, User)
     .join(Couple, Couple.id == User.couple_id)
     .where(IS_CURRENT_SESSION)
 )
-_LOCK_CALLER_COUPLE = _SELECT_CALLER.with_for_update(of=Couple, key_share=True)
+_LOCK_CALLER_COUPLE = PreparedStatement(_SELECT_CALLER.with_for_update(of=Couple, key_share=True))
 
 
 class Caller(NamedTuple):
@@ -43,7 +44,7 @@ def lock_caller_couple(connection: Connection, session_id: SessionId, now: datet
     After waiting for the lock, PostgreSQL returns the couple's latest row but the user's earlier
     one. Membership is therefore confirmed from the couple's row.
     """
-    row = connection.execute(_LOCK_CALLER_COUPLE, {"session_id": session_id, "now": now}).first()
+    row = _LOCK_CALLER_COUPLE.execute(connection, {"session_id": session_id, "now": now}).first()
     if row is not None:
         caller = Caller(row[0], CoupleState(*row[1:]))
         if caller.user_id in caller.couple.member_ids:

@@ -16,12 +16,13 @@ from tomoni.database import SessionId
 from tomoni.errors import ApiError, ErrorCode
 from tomoni.invites.models import Invite
 from tomoni.invites.service import describe_invite
+from tomoni.prepared_statements import PreparedStatement
 from tomoni.services import Services
 from tomoni.sync.cursor import Cursor
 
 _OtherMember = aliased(User)
 
-_SELECT_OVERVIEW = (
+_SELECT_OVERVIEW = PreparedStatement(
     select(
         *(User.__table__.c[name] for name in account_schemas.User.model_fields),
         Session.expires_at.label("session_expires_at"),
@@ -54,7 +55,7 @@ class Overview:
 
 def load_overview(connection: Connection, services: Services, session_id: SessionId) -> Overview:
     now = services.clock()
-    row = connection.execute(_SELECT_OVERVIEW, {"session_id": session_id, "now": now}).first()
+    row = _SELECT_OVERVIEW.execute(connection, {"session_id": session_id, "now": now}).first()
     if row is None:
         raise ApiError(ErrorCode.UNAUTHORIZED)
 

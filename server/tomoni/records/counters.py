@@ -6,14 +6,15 @@ from tomoni.couples.membership import CoupleState
 from tomoni.couples.models import Couple
 from tomoni.errors import ApiError, ErrorCode
 from tomoni.events.publishing import CHANGE_CHANNEL, NOTIFY, format_change_payload
+from tomoni.prepared_statements import PreparedStatement
 
 MAX_RECORD_COUNT = 200_000
 
-_SAVE_AND_NOTIFY = (
+_SAVE_AND_NOTIFY = PreparedStatement(
     update(Couple)
     .where(Couple.id == bindparam("couple_id"))
     .values(revision=bindparam("new_revision"), record_count=bindparam("new_record_count"))
-    .returning(NOTIFY)
+    .returning(NOTIFY.label("notification"))
 )
 
 
@@ -26,8 +27,8 @@ def ensure_capacity(couple: CoupleState, added_count: int) -> None:
 
 def save_counters(connection: Connection, couple: CoupleState) -> None:
     """Store the counters and tell the members' phones to sync, in one round trip."""
-    connection.execute(
-        _SAVE_AND_NOTIFY,
+    _SAVE_AND_NOTIFY.execute(
+        connection,
         {
             "couple_id": couple.id,
             "new_revision": couple.revision,

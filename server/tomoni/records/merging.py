@@ -47,16 +47,13 @@ def _load_rows(connection: Connection, couple: CoupleState, record_type: RecordT
 def _is_any_id_taken(
     connection: Connection, couple: CoupleState, rows_by_type: dict[RecordType, list[Row]]
 ) -> bool:
-    return any(
-        known.versions or known.deleted_keys
-        for known in (
-            load_known_records(
-                connection, couple.id, [RecordKey(record_type, row["id"]) for row in rows]
-            )
-            for record_type, rows in rows_by_type.items()
-            if rows
-        )
-    )
+    keys = {
+        RecordKey(record_type, row["id"])
+        for record_type, rows in rows_by_type.items()
+        for row in rows
+    }
+    known = load_known_records(connection, couple.id, keys)
+    return bool(known.versions or known.deleted_keys)
 
 
 def _replace_ids(row: Row, record_type: RecordType, salt: str) -> None:

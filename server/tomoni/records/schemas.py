@@ -33,7 +33,7 @@ def _create_read_schema(record_type: RecordType) -> type[BaseModel]:
 
 
 READ_SCHEMAS = {record_type: _create_read_schema(record_type) for record_type in RECORD_TYPES}
-"""These only document responses: PostgreSQL renders a record's JSON (see `rendering`)."""
+"""These only document responses: PostgreSQL renders a record's JSON (see `json_column`)."""
 
 _RECORD_UNION = reduce(operator.or_, READ_SCHEMAS.values())
 

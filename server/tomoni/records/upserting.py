@@ -4,11 +4,12 @@ import json
 from functools import cache
 from typing import Any
 
-from sqlalchemy import Connection, Select, Text, bindparam, func, literal_column, select
+from sqlalchemy import Connection, bindparam, func, literal_column, select
 from sqlalchemy.dialects.postgresql import insert
 
+from tomoni.prepared_statements import PreparedStatement
+from tomoni.records.json_column import JSON_COLUMN
 from tomoni.records.registry import RecordType
-from tomoni.records.rendering import select_record_json
 
 Row = dict[str, Any]
 """JSON values by column name."""
@@ -16,16 +17,16 @@ Row = dict[str, Any]
 
 def upsert_rows(connection: Connection, record_type: RecordType, rows: list[Row]) -> dict[int, str]:
     """Write `rows`, whose ids must be distinct, and return each record's JSON by its revision."""
-    result = connection.execute(_build_statement(record_type), {"rows": json.dumps(rows)})
-    return dict(result.all())
+    result = _build_statement(record_type).execute(connection, {"rows": json.dumps(rows)})
+    return {row.revision: row.json for row in result}
 
 
 @cache
-def _build_statement(record_type: RecordType) -> Select[int, str]:
+def _build_statement(record_type: RecordType) -> PreparedStatement:
     table = record_type.table
     column_names = table.columns.keys()
     rows = func.json_populate_recordset(
-        literal_column(f"NULL::{table.name}"), bindparam("rows", type_=Text)
+        literal_column(f"NULL::{table.name}"), bindparam("rows")
     ).table_valued(*column_names)
     insertion = insert(table).from_select(column_names, select(rows))
     upsert = insertion.on_conflict_do_update(
@@ -36,4 +37,4 @@ def _build_statement(record_type: RecordType) -> Select[int, str]:
             if not column.primary_key
         },
     )
-    return select_record_json(record_type, upsert.returning(table).cte("written"))
+    return PreparedStatement(upsert.returning(table.c.revision, JSON_COLUMN))

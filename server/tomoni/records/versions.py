@@ -1,8 +1,7 @@
 """The version of a record, which is all that conflict resolution reads."""
 
-from collections.abc import Collection
+from collections.abc import Set
 from datetime import datetime
-from functools import lru_cache
 from typing import Any, NamedTuple
 
 from sqlalchemy import (
@@ -19,8 +18,9 @@ from sqlalchemy import (
 )
 
 from tomoni.database import CoupleId, UserId
+from tomoni.prepared_statements import PreparedStatement
 from tomoni.records.models import Tombstone
-from tomoni.records.registry import RECORD_TYPES_BY_NAME, RecordKey, RecordType
+from tomoni.records.registry import RECORD_TYPES, RECORD_TYPES_BY_NAME, RecordKey
 
 
 class Version(NamedTuple):
@@ -42,34 +42,42 @@ class KnownRecords(NamedTuple):
     deleted_keys: set[RecordKey]
 
 
-def load_known_records(
-    connection: Connection, couple_id: CoupleId, keys: Collection[RecordKey]
-) -> KnownRecords:
-    """Load the state of `keys`, of any types, in one query."""
-    statement = _build_query(frozenset(key.record_type for key in keys))
-    rows = connection.execute(statement, {"couple_id": couple_id, "ids": [key.id for key in keys]})
-    known = KnownRecords({}, set())
-    for type_name, record_id, revision, updated_at, updated_by in rows:
-        key = RecordKey(RECORD_TYPES_BY_NAME[type_name], record_id)
-        if updated_at is None:
-            known.deleted_keys.add(key)
-        else:
-            known.versions[key] = Version(revision, updated_at, updated_by)
-    return known
-
-
-@lru_cache(maxsize=256)
-def _build_query(record_types: frozenset[RecordType]) -> CompoundSelect[*tuple[Any, ...]]:
+def _build_query() -> CompoundSelect[*tuple[Any, ...]]:
     couple_id = bindparam("couple_id", type_=Tombstone.couple_id.type)
     any_id = any_(bindparam("ids", type_=ARRAY(Text)))
     records = [
         select(
-            literal(record_type.name), model.id, model.revision, model.updated_at, model.updated_by
+            literal(record_type.name).label("record_type"),
+            model.id,
+            model.revision,
+            model.updated_at,
+            model.updated_by,
         ).where(model.couple_id == couple_id, model.id == any_id)
-        for record_type in record_types
+        for record_type in RECORD_TYPES
         for model in [record_type.model]
     ]
     tombstones = select(
         Tombstone.record_type, Tombstone.id, Tombstone.revision, null(), null()
     ).where(Tombstone.couple_id == couple_id, Tombstone.id == any_id)
     return union_all(*records, tombstones)
+
+
+_SELECT_VERSIONS = PreparedStatement(_build_query())
+
+
+def load_known_records(
+    connection: Connection, couple_id: CoupleId, keys: Set[RecordKey]
+) -> KnownRecords:
+    """Load the state of `keys`, of any types, in one query."""
+    parameters = {"couple_id": couple_id, "ids": [key.id for key in keys]}
+    rows = _SELECT_VERSIONS.execute(connection, parameters)
+    known = KnownRecords({}, set())
+    for type_name, record_id, revision, updated_at, updated_by in rows:
+        key = RecordKey(RECORD_TYPES_BY_NAME[type_name], record_id)
+        if key not in keys:  # Records of two types may have the same id.
+            continue
+        if updated_at is None:
+            known.deleted_keys.add(key)
+        else:
+            known.versions[key] = Version(revision, updated_at, updated_by)
+    return known

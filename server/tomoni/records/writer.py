@@ -14,10 +14,10 @@ from tomoni.errors import ApiError, ErrorCode
 from tomoni.records.active_cycle import close_active_cycle, is_cycle_activation
 from tomoni.records.counters import ensure_capacity, save_counters
 from tomoni.records.deleting import erase_records, insert_tombstones, load_descendants
+from tomoni.records.json_column import load_record_json
 from tomoni.records.mutations import Deletion, Mutation, Upsert
-from tomoni.records.receipts import insert_receipts, load_applied_ids
+from tomoni.records.receipts import delete_receipts, insert_receipts
 from tomoni.records.registry import RecordKey, RecordType
-from tomoni.records.rendering import render_record
 from tomoni.records.upserting import Row, upsert_rows
 from tomoni.records.versions import Version, load_known_records
 
@@ -76,16 +76,16 @@ class _Writer:
         mutation_ids = [
             mutation.mutation_id for mutation in self._mutations if mutation.mutation_id
         ]
-        earlier_ids = load_applied_ids(self._connection, self._couple.id, mutation_ids)
-        applied_ids = set(earlier_ids)
+        unapplied_ids = insert_receipts(self._connection, self._couple.id, mutation_ids, self._now)
         outcomes = []
         for mutation in self._mutations:
-            outcome = None if mutation.mutation_id in applied_ids else self._apply(mutation)
+            is_replay = mutation.mutation_id and mutation.mutation_id not in unapplied_ids
+            outcome = None if is_replay else self._apply(mutation)
             outcomes.append(outcome)
-            if mutation.mutation_id and not isinstance(outcome, ApiError):
-                applied_ids.add(mutation.mutation_id)
+            if not isinstance(outcome, ApiError):
+                unapplied_ids.discard(mutation.mutation_id)
         self._flush()
-        insert_receipts(self._connection, self._couple.id, applied_ids - earlier_ids, self._now)
+        delete_receipts(self._connection, self._couple.id, unapplied_ids)
         return [
             MutationResult(self._json_by_revision[outcome])
             if isinstance(outcome, int)
@@ -193,7 +193,7 @@ class _Writer:
         if key not in self._versions:
             return ApiError(ErrorCode.STALE_WRITE)
         self._flush()
-        record_json = render_record(self._connection, self._couple.id, key)
+        record_json = load_record_json(self._connection, self._couple.id, key)
         return ApiError(ErrorCode.STALE_WRITE, details={"currentRecord": json.loads(record_json)})
 
     def _flush(self) -> None:

@@ -11,21 +11,24 @@ from sqlalchemy import (
     ColumnElement,
     CompoundSelect,
     Connection,
+    Text,
     and_,
-    literal,
-    literal_column,
+    bindparam,
+    cast,
+    false,
+    func,
     select,
-    text,
+    true,
     union_all,
 )
 
+from tomoni.prepared_statements import PreparedStatement
 from tomoni.records.base import RecordModel
+from tomoni.records.json_column import JSON_COLUMN
 from tomoni.records.models import Tombstone
 from tomoni.records.registry import RECORD_TYPES
-from tomoni.records.rendering import select_record_json, select_row_json
 
 PAGE_SIZE = 1000
-STATEMENT_NAME = "select_changes"
 
 
 @dataclass(frozen=True)
@@ -38,37 +41,28 @@ class Changes:
 
 def _is_in_range(model: type[RecordModel | Tombstone]) -> ColumnElement[bool]:
     return and_(
-        model.couple_id == literal_column("$1"),
-        model.revision > literal_column("$2"),
-        model.revision <= literal_column("$3"),
+        model.couple_id == bindparam("couple_id"),
+        model.revision > bindparam("after"),
+        model.revision <= bindparam("until"),
     )
 
 
 def _build_query() -> CompoundSelect[*tuple[Any, ...]]:
-    """Select `(revision, json, is_tombstone)` of couple $1, after revision $2 and until $3."""
+    """Select `(json, is_tombstone)` of each change in a range of revisions."""
     records = [
-        select_record_json(
-            record_type, record_type.table, _is_in_range(record_type.model)
-        ).add_columns(literal(False))
+        select(JSON_COLUMN, false().label("is_tombstone")).where(_is_in_range(record_type.model))
         for record_type in RECORD_TYPES
     ]
-    tombstones = select_row_json(
-        select(Tombstone.record_type.label("recordType"), Tombstone.id, Tombstone.revision).where(
-            _is_in_range(Tombstone)
-        )
-    ).add_columns(literal(True))
-    return union_all(*records, tombstones)
+    tombstones = (
+        select(Tombstone.record_type.label("recordType"), Tombstone.id, Tombstone.revision)
+        .where(_is_in_range(Tombstone))
+        .subquery()
+    )
+    tombstone_json = cast(func.row_to_json(tombstones.table_valued()), Text)
+    return union_all(*records, select(tombstone_json, true()))
 
 
-_EXECUTE_QUERY = text(f"EXECUTE {STATEMENT_NAME}(:couple_id, :after, :until)")
-
-
-def _prepare_query(connection: Connection) -> None:
-    """Planning a query of every table takes longer than running it, so it is planned once."""
-    if STATEMENT_NAME not in connection.info:
-        sql = _build_query().compile(connection, compile_kwargs={"literal_binds": True})
-        connection.exec_driver_sql(f"PREPARE {STATEMENT_NAME}(uuid, bigint, bigint) AS {sql}")
-        connection.info[STATEMENT_NAME] = True
+_SELECT_CHANGES = PreparedStatement(_build_query())
 
 
 def load_changes(
@@ -84,12 +78,11 @@ def load_changes(
     revision = since_revision
     row_count = 0
     while revision < head_revision and row_count < PAGE_SIZE // 2:
-        _prepare_query(connection)
         until = min(revision + PAGE_SIZE - row_count, head_revision)
-        rows = connection.execute(
-            _EXECUTE_QUERY, {"couple_id": couple_id, "after": revision, "until": until}
+        rows = _SELECT_CHANGES.execute(
+            connection, {"couple_id": couple_id, "after": revision, "until": until}
         ).all()
-        for _, row_json, is_tombstone in rows:
+        for row_json, is_tombstone in rows:
             (tombstone_jsons if is_tombstone else record_jsons).append(row_json)
         row_count += len(rows)
         revision = until

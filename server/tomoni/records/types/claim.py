@@ -29,7 +29,8 @@ class ClaimWrite(RecordWrite):
     applied_on: Date | None
     amount_expected_yen: Yen | None
     amount_received_yen: Yen
-    cost_ids: Annotated[list[RecordId], Field(max_length=1000)]
+    # Without fail_fast, one batch could produce half a million error messages.
+    cost_ids: Annotated[list[RecordId], Field(max_length=1000, fail_fast=True)]
 
 
 class Claim(RecordModel):
