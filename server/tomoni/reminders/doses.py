@@ -3,7 +3,7 @@
 The app has the same function, and test/vectors/doseExpansion.json holds both to the same results.
 """
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable, Iterator, Sequence
 from datetime import UTC, date, datetime, time, timedelta
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
@@ -29,14 +29,15 @@ class Dose(NamedTuple):
 def expand_schedules(
     plan_id: str,
     time_zone: ZoneInfo,
-    schedules: Iterable[Schedule],
+    schedules: Sequence[Schedule],
     start_date: date,
     end_date: date,
 ) -> list[Dose]:
     """Return the plan's doses from `start_date` to `end_date` in `time_zone`, in time order."""
     doses: dict[str, Dose] = {}
     for schedule in sorted(
-        schedules, key=lambda item: (item.effective_at, item.updated_at, item.id)
+        _omit_cancelled_schedules(schedules),
+        key=lambda item: (item.effective_at, item.updated_at, item.id),
     ):
         occurrences = (
             Dose(
@@ -49,6 +50,19 @@ def expand_schedules(
         )
         doses = _apply_schedule(doses, occurrences, schedule.effective_at)
     return sorted(doses.values(), key=lambda dose: (dose.scheduled_at, dose.id))
+
+
+def _omit_cancelled_schedules(schedules: Sequence[Schedule]) -> list[Schedule]:
+    """Drop each schedule that was saved before a stop and would take effect after it."""
+    stops = [schedule for schedule in schedules if not schedule.times]
+    return [
+        schedule
+        for schedule in schedules
+        if not any(
+            stop.effective_at < schedule.effective_at and stop.updated_at > schedule.updated_at
+            for stop in stops
+        )
+    ]
 
 
 def _apply_schedule(
