@@ -8,7 +8,7 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
   testPathIgnorePatterns: ['<rootDir>/test/integration/'],
@@ -16,5 +16,17 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+};
+
+module.exports = {
   testTimeout: 60_000,
+  projects: [
+    { ...sharedConfig, displayName: 'ios' },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'ios', 'native'] },
+      testMatch: ['<rootDir>/test/everyScreen.test.tsx'],
+    },
+  ],
 };

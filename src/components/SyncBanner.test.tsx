@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { buildCycle } from '@test/factories';
 import { openScreen, renderApp, restartApp } from '@test/renderApp';
 import { fillField, pressButton, runAndFlush } from '@test/userActions';
@@ -9,6 +9,10 @@ async function saveCycleLabel(label: string) {
   openScreen('CycleEditor', { cycleId: cycle.id });
   await fillField('Label', label);
   await pressButton('Save cycle');
+}
+
+function getCycleCard() {
+  return within(screen.getByHintText('Edit cycle'));
 }
 
 async function renderOfflineApp() {
@@ -29,13 +33,13 @@ it('still marks an offline edit after a restart', async () => {
 
   await restartApp(services);
 
-  expect(await screen.findByText('Saved on this phone')).toBeOnTheScreen();
+  expect(await getCycleCard().findByText('Saved on this phone')).toBeOnTheScreen();
 });
 
 it('removes the mark once the edit is sent', async () => {
   const { services } = await renderOfflineApp();
   await saveCycleLabel('Offline');
-  await screen.findByText('Saved on this phone');
+  await getCycleCard().findByText('Saved on this phone');
 
   await runAndFlush(() => services.connectivity.setOnline(true));
 
