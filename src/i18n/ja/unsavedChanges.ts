@@ -4,10 +4,11 @@ import type { Translation } from '../Translation';
 export const unsavedChanges: Translation<typeof english> = {
   title: '保存されなかった変更',
   subtitle: '確認するまでこの端末に残ります',
-  emptyTitle: '確認が必要な変更はありません',
+  emptyTitle: '確認は不要です',
   emptyMessage: 'クラウドに保存できなかった変更は、ここに表示されます。',
   applyMine: '自分の変更を反映する',
   restore: '新しい記録として復元する',
+  restoreWithoutCycle: '周期なしで復元する',
   open: '記録を開く',
   dismiss: 'この変更を破棄',
   dismissTitle: 'この変更を破棄しますか？',

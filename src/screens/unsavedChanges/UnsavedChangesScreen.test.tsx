@@ -1,13 +1,14 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { buildCost } from '@test/factories';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildCost, buildCycle } from '@test/factories';
 import { openScreen, renderApp, type TestApp } from '@test/renderApp';
 import { fillField, pressButton, runAndFlush } from '@test/userActions';
 
-const cost = buildCost({ amountYen: 5000 });
+const cycle = buildCycle();
+const cost = buildCost({ cycleId: cycle.id, amountYen: 5000 });
 
 /** Changes the amount to 6,000 offline, lets the partner act a minute later, and reconnects. */
 async function openRejectedEdit(actAsPartner: (app: TestApp) => void) {
-  const app = await renderApp({ records: [cost] });
+  const app = await renderApp({ records: [cycle, cost] });
   await runAndFlush(() => app.services.connectivity.setOnline(false));
   openScreen('CostEditor', { costId: cost.id });
   await fillField('Amount', '6000');
@@ -53,10 +54,10 @@ describe('an edit that lost to a later one', () => {
     );
   });
 
-  it('can be dismissed', async () => {
+  it('can be discarded', async () => {
     await openRejectedEdit(changeAmount);
 
-    await pressButton('Dismiss');
+    await pressButton('Discard my change');
     await pressButton('Discard');
 
     expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
@@ -71,4 +72,29 @@ it('restores an edited record that the partner deleted', async () => {
   await pressButton('Restore as a new record');
 
   await waitFor(() => expect(server.getRecords(user, 'cost')).toMatchObject([{ amountYen: 6000 }]));
+});
+
+it('restores a record once after a double tap', async () => {
+  const { server, user } = await openRejectedEdit((app) =>
+    app.server.deleteRecord(app.partner, cost),
+  );
+  const button = await screen.findByRole('button', { name: 'Restore as a new record' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await screen.findByText('Nothing to review');
+
+  await waitFor(() => expect(server.getRecords(user, 'cost')).toHaveLength(1));
+});
+
+it('restores a cost without its deleted cycle', async () => {
+  const { server, user } = await openRejectedEdit((app) =>
+    app.server.deleteRecord(app.partner, cycle),
+  );
+
+  await pressButton('Restore without its cycle');
+
+  await waitFor(() =>
+    expect(server.getRecords(user, 'cost')).toMatchObject([{ amountYen: 6000, cycleId: null }]),
+  );
 });

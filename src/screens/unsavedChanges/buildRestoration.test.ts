@@ -28,3 +28,12 @@ it('restores an active cycle as closed', () => {
 
   expect(changes).toMatchObject([{ fields: { status: 'closed', outcome: 'unknown' } }]);
 });
+
+it('restores the latest of several rejected edits', () => {
+  const firstVersion = buildVisit({ note: 'first' });
+  const versions = [firstVersion, { ...firstVersion, note: 'second' }];
+
+  const { changes } = buildRestoration(firstVersion, versions.map(buildRejection));
+
+  expect(changes).toMatchObject([{ fields: { note: 'second' } }]);
+});

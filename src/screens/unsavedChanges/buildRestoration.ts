@@ -1,6 +1,6 @@
 import { buildSaveChanges } from '@domain/recordChanges';
 import { listTargetIds, PARENT_REFERENCES } from '@domain/recordReferences';
-import { createRecordId, type RecordChange, type SyncRecord } from '@domain/records';
+import { createRecordId, getRecordKey, type RecordChange, type SyncRecord } from '@domain/records';
 import type { RejectedMutation } from '@hooks/queries/useRejectedMutations';
 
 export interface Restoration {
@@ -9,21 +9,34 @@ export interface Restoration {
   mutationIds: string[];
 }
 
+interface RejectedChild {
+  child: SyncRecord;
+  field: string;
+}
+
+/** Such a record can be restored after its cycle was deleted. */
+export function isCycleOptional({ recordType }: SyncRecord): boolean {
+  return recordType === 'cost' || recordType === 'calendarEvent';
+}
+
 /**
- * Deletion is final for an id, so this recreates `record` under a new one, together with its
- * descendants among the `rejectedMutations`.
+ * Deletion is final for an id, so this recreates the latest rejected version of `record` under a
+ * new one, with its descendants among the `rejectedMutations`. `parentFields` replace its own.
  */
 export function buildRestoration(
   record: SyncRecord,
   rejectedMutations: readonly RejectedMutation[],
+  parentFields: Record<string, string | null> = {},
 ): Restoration {
   const newId = createRecordId();
-  const { recordType, id, updatedAt, updatedBy, revision, ...fields } = deactivateCycle(record);
   const ownMutations = rejectedMutations.filter(
-    ({ change }) => change.recordType === recordType && change.id === id,
+    ({ change }) => getRecordKey(change) === getRecordKey(record),
   );
-  const restorations = listRejectedChildren(record, newId, rejectedMutations).map((child) =>
-    buildRestoration(child, rejectedMutations),
+  const latestRecord = { ...(ownMutations.at(-1)?.record ?? record), ...parentFields };
+  const { recordType, id, updatedAt, updatedBy, revision, ...fields } =
+    deactivateCycle(latestRecord);
+  const restorations = listRejectedChildren(record, rejectedMutations).map(({ child, field }) =>
+    buildRestoration(child, rejectedMutations, { [field]: newId }),
   );
   return {
     changes: [
@@ -44,13 +57,12 @@ function deactivateCycle(record: SyncRecord): SyncRecord {
     : record;
 }
 
-/** The latest version of each child of `parent`, moved to `newParentId`. */
+/** Each rejected child of `parent`, once, with the `field` that holds the parent's id. */
 function listRejectedChildren(
   parent: SyncRecord,
-  newParentId: string,
   rejectedMutations: readonly RejectedMutation[],
-): SyncRecord[] {
-  const children = new Map<string, SyncRecord>();
+): RejectedChild[] {
+  const children = new Map<string, RejectedChild>();
   for (const { change, record } of rejectedMutations) {
     const reference = PARENT_REFERENCES.find(
       ({ recordType, targetType }) =>
@@ -59,7 +71,7 @@ function listRejectedChildren(
     // A dose log's id is derived from its plan's id, so it cannot move.
     const isMovable = change.operation !== 'delete' && change.recordType !== 'doseLog';
     if (record && reference && isMovable && listTargetIds(record, reference).includes(parent.id)) {
-      children.set(record.id, { ...record, [reference.field]: newParentId });
+      children.set(record.id, { child: record, field: reference.field });
     }
   }
   return [...children.values()];

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@components/ui/Button';
@@ -18,7 +18,7 @@ import {
   type RejectedMutation,
 } from '@hooks/queries/useRejectedMutations';
 import { useSaveChanges } from '@hooks/queries/useSaveChanges';
-import { buildRestoration } from '../buildRestoration';
+import { buildRestoration, isCycleOptional } from '../buildRestoration';
 import { getEditorAction } from '../getEditorAction';
 
 export function UnsavedChangeActions({ mutation }: { mutation: RejectedMutation }): ReactNode {
@@ -31,17 +31,29 @@ export function UnsavedChangeActions({ mutation }: { mutation: RejectedMutation 
   const saveChanges = useSaveChanges();
   const retryMutations = useRetryRejectedMutations();
   const dismissMutations = useDismissRejectedMutations();
+  const [isBusy, setIsBusy] = useState(false);
   const { id, change, record, code } = mutation;
   const currentRecord = useRecord(change.recordType, change.id);
   const isDeleted = code === 'record_deleted' || (change.operation !== 'create' && !currentRecord);
   const hasParent = record !== null && !findMissingParent(recordSource, record);
+  const canRestore =
+    record !== null &&
+    change.operation !== 'delete' &&
+    (hasParent ? isDeleted : isCycleOptional(record));
 
   function runAction(action: Promise<void>): void {
-    action.catch(() => showToast({ tone: 'error', message: t('common.editor.saveFailed') }));
+    setIsBusy(true);
+    action
+      .catch(() => showToast({ tone: 'error', message: t('common.editor.saveFailed') }))
+      .finally(() => setIsBusy(false));
   }
 
   async function restoreRecord(deletedRecord: SyncRecord): Promise<void> {
-    const { changes, mutationIds } = buildRestoration(deletedRecord, rejectedMutations);
+    const { changes, mutationIds } = buildRestoration(
+      deletedRecord,
+      rejectedMutations,
+      hasParent ? {} : { cycleId: null },
+    );
     await saveChanges(changes);
     await dismissMutations(mutationIds);
   }
@@ -64,13 +76,15 @@ export function UnsavedChangeActions({ mutation }: { mutation: RejectedMutation 
         <Button
           variant="tinted"
           label={t(code === 'stale_write' ? 'unsavedChanges.applyMine' : 'common.retry')}
+          isBusy={isBusy}
           onPress={() => runAction(retryMutations([id]))}
         />
       )}
-      {hasParent && isDeleted && change.operation !== 'delete' && (
+      {canRestore && (
         <Button
           variant="tinted"
-          label={t('unsavedChanges.restore')}
+          label={t(hasParent ? 'unsavedChanges.restore' : 'unsavedChanges.restoreWithoutCycle')}
+          isBusy={isBusy}
           onPress={() => runAction(restoreRecord(record))}
         />
       )}
