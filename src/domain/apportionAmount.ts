@@ -17,6 +17,7 @@ export function apportionAmount<Item>(
     return { item, index, remainder, share: (product - remainder) / totalWeight };
   });
   const shortfall = amount - sumBy(quotas, (quota) => quota.share);
+  // The key orders by descending `remainder`, then by `index`.
   const rankedQuotas = sortBy(quotas, ({ remainder, index }) => index - remainder * items.length);
   return rankedQuotas.map(({ item, share }, rank) => ({
     item,

@@ -31,6 +31,9 @@ interface Allocation {
  * When several claims fill one cost, the excess moves to the other costs of those claims. Money is
  * left unallocated only if no assignment could use it, so the deduction is never overstated. The
  * result does not depend on the order of `costs`, `claims` or `costIds`.
+ *
+ * Example: costs A and B are 100 each. A claim of 100 on both takes 50 of each. A later claim of 80
+ * on A finds only 50 left, so the first claim moves 30 from A to B.
  */
 export function allocateReimbursements(
   costs: readonly Cost[],
@@ -39,18 +42,7 @@ export function allocateReimbursements(
   const allocations = createAllocations(costs, claims);
   let movable = new Set<Allocation>();
   for (const allocation of allocations) {
-    movable.add(allocation);
-    let unallocatedYen = getCountedAmount(allocation.claim) ?? 0;
-    while (unallocatedYen > 0) {
-      const unvisited = new Set(movable);
-      const allocatedYen = allocateAmount(allocation, unallocatedYen, unvisited);
-      if (allocatedYen === 0) {
-        // Every cost of the visited allocations is full and stays full, so later searches skip them.
-        movable = unvisited;
-        break;
-      }
-      unallocatedYen -= allocatedYen;
-    }
+    movable = allocateClaim(allocation, movable);
   }
   return allocations.flatMap(({ claim, shares }) =>
     [...shares]
@@ -62,6 +54,25 @@ export function allocateReimbursements(
         isEstimate: claim.status !== 'paid',
       })),
   );
+}
+
+/**
+ * Allocates as much of the claim as fits, moving the shares of the earlier `movable` allocations
+ * where that makes room. Returns the allocations that a later claim can still move.
+ */
+function allocateClaim(allocation: Allocation, movable: Set<Allocation>): Set<Allocation> {
+  let unallocatedYen = getCountedAmount(allocation.claim) ?? 0;
+  unallocatedYen -= spreadAmount(allocation, unallocatedYen);
+  while (unallocatedYen > 0) {
+    const unvisited = new Set(movable);
+    const allocatedYen = allocateAmount(allocation, unallocatedYen, unvisited);
+    if (allocatedYen === 0) {
+      // Every cost of the visited allocations is full, and stays full.
+      return unvisited;
+    }
+    unallocatedYen -= allocatedYen;
+  }
+  return movable.add(allocation);
 }
 
 /** Empty allocations in their processing order: paid claims first, then by `appliedOn`. */

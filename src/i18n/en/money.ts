@@ -63,6 +63,11 @@ export const money = {
   export: {
     open: 'Share as CSV',
     title: 'Share {{year}} as CSV',
+    names: {
+      patient: 'Name of the person who attends the clinic',
+      partner: 'Name of the supporting partner',
+    },
+    namesHint: 'A tax return needs full names. They go only into the file.',
     list: 'Full list',
     listDetail: 'Every cost of the year, with a total',
     form: 'Tax agency form',

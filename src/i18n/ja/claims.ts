@@ -48,7 +48,7 @@ export const claims: Translation<typeof english> = {
     none: '未選択',
     search: '支払先、メモ、金額で検索',
     noMatchTitle: '見つかりませんでした',
-    noMatchMessage: '短い言葉で検索するか、検索を消してください。',
+    noMatchMessage: '別の言葉や金額で検索してください。',
     emptyMessage: '先に申請を保存して、費用を追加してから選ぶこともできます。',
     tooMany: '選べる費用は{{max}}件までです。',
   },

@@ -22,7 +22,7 @@ export const money: Translation<typeof english> = {
   chart: {
     title: '周期別',
   },
-  emptyTitle: '治療にかかったお金を、ふたりで',
+  emptyTitle: '実際の負担がわかる',
   emptyMessage:
     '費用と助成金・給付金を記録すると、実質の自己負担がわかり、医療費控除の一覧も作れます。',
   deduction: {
@@ -67,10 +67,12 @@ export const money: Translation<typeof english> = {
   export: {
     open: 'CSVで共有',
     title: '{{year}}年分をCSVで共有',
+    names: { patient: '通院する人の氏名', partner: 'サポートする人の氏名' },
+    namesHint: '確定申告には本名が必要です。ファイルにだけ使われます。',
     list: 'すべての明細',
     listDetail: 'その年のすべての費用と合計',
     form: '医療費集計フォーム用',
-    formDetail: '国税庁のフォームにそのまま貼り付け',
+    formDetail: '国税庁の様式に貼り付け',
     incomplete:
       '対象の費用や金額が未入力の申請があるため、補填される金額が実際より少ない可能性があります。',
     estimated: '補填される金額には、まだ入金されていない見込み額が含まれます。',

@@ -25,6 +25,34 @@ it('saves a new cost in the active cycle, dated today', async () => {
   );
 });
 
+it('keeps the default date when midnight passes', async () => {
+  const { server, services, user } = await renderApp({ now: '2026-12-31T23:59:00+09:00' });
+  openScreen('CostEditor');
+  await fillField('Amount', '900');
+
+  services.clock.advance(60_000);
+  await runAndFlush(() => server.writeRecords(user, [buildCycle({ label: 'New year' })]));
+  await screen.findByText('Cycle');
+  await pressButton('Save cost');
+
+  await waitFor(() =>
+    expect(server.getRecords(user, 'cost')).toMatchObject([{ date: '2026-12-31' }]),
+  );
+});
+
+it('saves a new cost without a cycle after the partner deletes the selected one', async () => {
+  const selectedCycle = buildCycle();
+  const { server, user, partner } = await renderApp({ records: [selectedCycle] });
+  openScreen('CostEditor', { cycleId: selectedCycle.id });
+  await fillField('Amount', '900');
+
+  await runAndFlush(() => server.deleteRecord(partner, selectedCycle));
+  await waitFor(() => expect(screen.queryByText('Cycle')).not.toBeOnTheScreen());
+  await pressButton('Save cost');
+
+  await waitFor(() => expect(server.getRecords(user, 'cost')).toMatchObject([{ cycleId: null }]));
+});
+
 it('shows the error under a refused amount', async () => {
   await openCostEditor();
 

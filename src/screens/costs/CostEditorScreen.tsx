@@ -1,6 +1,6 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField } from '@components/form/ChoiceField';
+import { CostCategoryFields } from '@components/form/CostCategoryFields';
 import { CycleField } from '@components/form/CycleField';
 import { DateTimeField } from '@components/form/DateTimeField';
 import { DeleteRecordRow } from '@components/form/DeleteRecordRow';
@@ -10,10 +10,9 @@ import { TextField } from '@components/form/TextField';
 import { useEditedRecord } from '@components/form/useEditedRecord';
 import { useEditor } from '@components/form/useEditor';
 import { MissingRecordPage } from '@components/MissingRecordPage';
-import { COST_CATEGORIES } from '@domain/costs';
 import { buildSaveChanges } from '@domain/recordChanges';
 import { collectSuggestions } from '@domain/suggestions';
-import { useActiveCycle } from '@hooks/queries/useCycles';
+import { useActiveCycle, useCycles } from '@hooks/queries/useCycles';
 import { useRecords } from '@hooks/queries/useRecords';
 import { useCurrentDate } from '@hooks/useNow';
 import type { MainScreenProps } from '@navigation/types';
@@ -21,8 +20,10 @@ import { costFormSchema, createCostFormValues, toCostFormValues } from './costFo
 
 export function CostEditorScreen({ route: { params } }: MainScreenProps<'CostEditor'>): ReactNode {
   const { t } = useTranslation();
-  const currentDate = useCurrentDate();
+  // A default that followed the clock could move the cost into the next tax year at midnight.
+  const [defaultDate] = useState(useCurrentDate());
   const activeCycle = useActiveCycle();
+  const cycles = useCycles();
   const costs = useRecords('cost');
   const payees = useMemo(() => collectSuggestions(costs, (cost) => cost.payee), [costs]);
   const { record: cost, isDeleted, isMissing } = useEditedRecord('cost', params?.costId);
@@ -30,13 +31,17 @@ export function CostEditorScreen({ route: { params } }: MainScreenProps<'CostEdi
     schema: costFormSchema,
     values: cost
       ? toCostFormValues(cost)
-      : createCostFormValues(currentDate, params?.cycleId ?? activeCycle?.id ?? null),
+      : createCostFormValues(defaultDate, params?.cycleId ?? activeCycle?.id ?? null),
     records: cost ? [cost] : [],
     buildChanges: (fields) =>
-      buildSaveChanges('cost', cost, { ...fields, visitId: cost?.visitId ?? null }),
+      buildSaveChanges('cost', cost, {
+        ...fields,
+        // The field shows "No cycle" once the selected cycle is deleted.
+        cycleId: cycles.some(({ id }) => id === fields.cycleId) ? fields.cycleId : null,
+        visitId: cost?.visitId ?? null,
+      }),
   });
-  const { control, watch } = editor.form;
-  const category = watch('category');
+  const { control } = editor.form;
 
   if (isMissing) {
     return <MissingRecordPage title={t('costs.title')} />;
@@ -55,27 +60,7 @@ export function CostEditorScreen({ route: { params } }: MainScreenProps<'CostEdi
         inputMode="numeric"
         autoFocus={!cost}
       />
-      <ChoiceField
-        control={control}
-        name="category"
-        label={t('costs.category')}
-        hint={category === 'transport' ? t('costs.transportHint') : undefined}
-        layout="row"
-        options={COST_CATEGORIES.map((value) => ({ value, label: t(`costs.categories.${value}`) }))}
-      />
-      {category === 'other' && (
-        <ChoiceField
-          control={control}
-          name="isDeductible"
-          label={t('costs.deductible.label')}
-          hint={t('costs.deductible.hint')}
-          layout="row"
-          options={[
-            { value: 'yes', label: t('costs.deductible.yes') },
-            { value: 'no', label: t('costs.deductible.no') },
-          ]}
-        />
-      )}
+      <CostCategoryFields control={control} name="category" deductibleName="isDeductible" />
       <TextField
         control={control}
         name="payee"

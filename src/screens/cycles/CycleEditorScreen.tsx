@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteRecordRow } from '@components/form/DeleteRecordRow';
 import { EditorPage } from '@components/form/EditorPage';
@@ -25,7 +25,7 @@ export function CycleEditorScreen({
   route: { params },
 }: MainScreenProps<'CycleEditor'>): ReactNode {
   const { t } = useTranslation();
-  const currentDate = useCurrentDate();
+  const [defaultStartDate] = useState(useCurrentDate());
   const [latestCycle] = useCycles();
   const activeCycle = useActiveCycle();
   const { requestClosing, closingSheet } = useCycleClosing();
@@ -34,7 +34,7 @@ export function CycleEditorScreen({
     schema: cycleFormSchema,
     values: cycle
       ? toCycleFormValues(cycle)
-      : createCycleFormValues(currentDate, latestCycle?.step ?? null),
+      : createCycleFormValues(defaultStartDate, latestCycle?.step ?? null),
     records: cycle ? [cycle] : [],
     buildChanges: (fields) =>
       cycle

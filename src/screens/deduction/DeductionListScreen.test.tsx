@@ -84,6 +84,16 @@ it.each([
   expect(services.sharing.sharedFiles).toMatchObject([{ fileName, mimeType: 'text/csv' }]);
 });
 
+it('writes the typed full name into the file', async () => {
+  const { services } = await openDeductionList([cost]);
+
+  await pressButton('Share as CSV');
+  await fillField('Name of the person who attends the clinic', '山田 葵');
+  await pressButton(/Tax agency form/);
+
+  expect(services.sharing.sharedFiles[0]?.content).toContain('"山田 葵","Sakura Clinic"');
+});
+
 it('shows no error when the share sheet is cancelled', async () => {
   const { services } = await openDeductionList([cost]);
   // `Sharing.shareFile` resolves on cancellation.

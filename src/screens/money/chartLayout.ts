@@ -1,4 +1,5 @@
 export const MAX_BAR_HEIGHT = 88;
+export const OVERFLOW_HINT_WIDTH = 24;
 const MIN_BAR_HEIGHT = 3;
 
 /** Fits a seven-digit amount at the default text size. */
@@ -10,12 +11,14 @@ interface ChartDimensions {
   fontScale: number;
 }
 
-/** When the columns overflow, half of one shows at the edge to signal that the chart scrolls. */
+/** Whole columns fill the viewport. If some do not fit, `OVERFLOW_HINT_WIDTH` shows the next one. */
 export function getColumnWidth({ viewportWidth, columnCount, fontScale }: ChartDimensions): number {
   const minWidth = MIN_COLUMN_WIDTH * fontScale;
-  const capacity = viewportWidth / minWidth;
-  const visibleCount = columnCount <= capacity ? columnCount : Math.round(capacity) - 0.5;
-  return Math.max(minWidth, viewportWidth / visibleCount);
+  if (columnCount * minWidth <= viewportWidth) {
+    return viewportWidth / columnCount;
+  }
+  const availableWidth = Math.max(minWidth, viewportWidth - OVERFLOW_HINT_WIDTH);
+  return availableWidth / Math.floor(availableWidth / minWidth);
 }
 
 export function getBarHeight(amountYen: number, maxAmountYen: number): number {

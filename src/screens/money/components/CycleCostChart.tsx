@@ -114,6 +114,6 @@ function ChartColumn({ cycle, amountYen, width, barHeight, onPress }: ChartColum
 }
 
 const styles = StyleSheet.create({
-  column: { gap: spacing.xs, paddingHorizontal: 2, paddingBottom: spacing.xs },
+  column: { gap: spacing.xs, paddingBottom: spacing.xs },
   plot: { alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs },
 });

@@ -2,6 +2,7 @@ import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '@theme/useTheme';
+import { OVERFLOW_HINT_WIDTH } from '../chartLayout';
 
 /** Fades a card's content at the left edge, so that a clipped number does not read as a whole one. */
 export function EdgeFade(): ReactNode {
@@ -23,5 +24,12 @@ export function EdgeFade(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fade: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 40, pointerEvents: 'none' },
+  fade: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: OVERFLOW_HINT_WIDTH,
+    pointerEvents: 'none',
+  },
 });
