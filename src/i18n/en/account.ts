@@ -13,7 +13,8 @@ export const account = {
   others: {
     label: 'Sign out other phones',
     title: 'Sign out your other phones?',
-    message: 'This phone stays signed in, and so does your partner’s.',
+    message:
+      'Your other phones stop syncing and return to sign-in. This phone stays signed in, and nobody else is signed out.',
     confirm: 'Sign them out',
     done: 'Your other phones are signed out',
   },
@@ -21,6 +22,7 @@ export const account = {
     label: 'Delete account',
     title: 'Delete your account?',
     confirm: 'Delete my account',
+    done: 'Your account was deleted',
     unlinkFirst: 'Unlink first',
     message: {
       solo: 'Your account and all of your records will be erased. This can’t be undone, so export your records first if you want a copy.',

@@ -26,6 +26,7 @@ export const auth = {
     title: 'Check your email',
     message: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
     label: 'Sign-in code',
+    hint: 'No email? Check your spam folder.',
     incomplete: 'Enter the 6 digits from the email.',
     resend: 'Send a new code',
     resent: 'A new code is on its way',

@@ -62,15 +62,17 @@ export const partner = {
   handOver: {
     label: 'Change who attends the clinic',
     detail: 'Hand the role to {{name}}',
-    title: 'Does {{name}} attend the clinic?',
+    title: 'Change who attends the clinic?',
     message:
-      'Medicines, reminders and costs that are now yours become {{name}}’s, and theirs become yours. If you unlink later, the records stay with {{name}}. Only they can change this back.',
+      'Medicines, reminders and costs that are now yours become {{name}}’s, and theirs become yours. Their reminders change only when their app next opens, so tell them. If you unlink later, the records stay with {{name}}. Only they can change this back.',
     confirm: 'Hand over',
   },
   unlink: {
     label: 'Unlink',
-    detail: 'The records stay with {{name}}',
-    title: 'Unlink from {{name}}?',
+    detail: { patient: 'The records stay with you', partner: 'The records stay with {{name}}' },
+    pending: 'Unlinking…',
+    done: 'You’re no longer linked with {{name}}',
+    title: 'Unlink from your partner?',
     message: {
       patient:
         'You keep all the records. {{name}} loses access to them and starts with an empty app.',

@@ -40,12 +40,12 @@ export const settings = {
     server: {
       title: 'On our server',
       detail:
-        'Your email address, name, settings and records. They travel encrypted, and no user but you and your linked partner can open the records.',
+        'Your email address, name, settings, subscription status, records and a random ID for each signed-in phone. They travel encrypted, and no user but you and your linked partner can open the records.',
     },
     phone: {
       title: 'On this phone',
       detail:
-        'A copy of the records, so that Tomoni works offline. It is left out of phone backups, and erased when you sign out.',
+        'A copy of the records, so that Tomoni works offline. It is left out of phone backups, and erased when you sign out on this phone.',
     },
     tracking: {
       title: 'No tracking',
@@ -54,7 +54,7 @@ export const settings = {
     crashes: {
       title: 'Crash reports',
       detail:
-        'Off until you turn them on. They go to Firebase Crashlytics with your phone’s model and a random installation ID, and never hold records, your name or your email.',
+        'Off until you turn them on. They go to Firebase Crashlytics with your phone’s model, its system version and a random installation ID, and never hold records, your name or your email.',
     },
     deletion: {
       title: 'Deleting your account',

@@ -5,16 +5,17 @@ export const account: Translation<typeof english> = {
   title: 'アカウント',
   signOut: {
     label: 'ログアウト',
-    title: 'この端末からログアウトしますか？',
+    title: 'ログアウトしますか？',
     message: '記録はクラウドに残ります。この端末のコピーは消去され、リマインダーも止まります。',
     unsent_other:
       'この端末にしかない変更が{{count}}件あり、失われます。この端末のリマインダーも止まります。',
     anyway: 'それでもログアウト',
   },
   others: {
-    label: 'ほかの端末からログアウト',
-    title: 'ほかの端末からログアウトしますか？',
-    message: 'この端末とパートナーの端末はログインしたままです。',
+    label: '他端末をログアウト',
+    title: 'ほかの端末をログアウトさせますか？',
+    message:
+      'あなたのほかの端末は同期が止まり、ログイン画面に戻ります。この端末やパートナーには影響しません。',
     confirm: 'ログアウトする',
     done: 'ほかの端末からログアウトしました',
   },
@@ -22,6 +23,7 @@ export const account: Translation<typeof english> = {
     label: 'アカウントを削除',
     title: 'アカウントを削除しますか？',
     confirm: '削除する',
+    done: 'アカウントを削除しました',
     unlinkFirst: '先に連携を解除する',
     message: {
       solo: 'アカウントとすべての記録が削除され、元に戻せません。必要なら、先に記録を書き出してください。',

@@ -28,8 +28,9 @@ export const auth: Translation<typeof english> = {
   code: {
     signIn: 'ログイン',
     title: 'メールをご確認ください',
-    message: '{{email}} に6桁のコードを送りました。有効期限は10分です。',
+    message: '{{email}} に6桁のコードを送りました（10分間有効）。',
     label: 'ログインコード',
+    hint: '届かないときは、迷惑メールもご確認ください。',
     incomplete: 'メールに記載の6桁の数字を入力してください。',
     resend: 'コードを再送信する',
     resent: '新しいコードを送りました',

@@ -8,16 +8,16 @@ export const partner: Translation<typeof english> = {
   you: 'あなた',
   intro: {
     title: 'パートナーと共有する',
-    message: '記録、カレンダー、費用をふたりで見て、編集できます。',
+    message: '記録も予定も費用も、\nふたりで見て編集できます。',
   },
-  linkedWith: '{{name}}さんと連携しています',
-  linkedMessage: 'どちらかが記録すると、すぐに相手にも表示されます。',
+  linkedWith: '{{name}}さんと連携中',
+  linkedMessage: 'どちらかが記録すると、\nすぐに相手にも表示されます。',
   roleDetails: {
     patient: '通院する人',
     partner: 'サポートする人',
   },
   haveCode: '招待コードを持っている',
-  haveCodeDetail: 'パートナーの記録に参加します',
+  haveCodeDetail: 'パートナーの記録に参加',
   invite: {
     whoAttends: '通院するのはどちらですか？',
     whoAttendsHint: '連携を解除したとき、記録は通院する人のもとに残ります。',
@@ -50,7 +50,7 @@ export const partner: Translation<typeof english> = {
         '連携を解除すると、記録はすべて{{name}}さんのもとに残り、あなたの手元には残りません。',
     },
     equalRights: 'ふたりで編集できます',
-    equalRightsDetail: 'ログイン情報と設定は共有されません。',
+    equalRightsDetail: 'ログイン情報と設定は別々です。',
     soloData: 'すでに記録があります',
     bring: '記録を引き継ぐ',
     bringDetail:
@@ -65,15 +65,17 @@ export const partner: Translation<typeof english> = {
   handOver: {
     label: '通院する人を変更',
     detail: '{{name}}さんに変更します',
-    title: '通院する人を{{name}}さんにしますか？',
+    title: '通院する人を変えますか？',
     message:
-      'お薬・リマインダー・費用の対象者が、あなたと{{name}}さんで入れ替わります。連携を解除すると記録は{{name}}さんのもとに残ります。元に戻せるのは{{name}}さんだけです。',
+      'お薬・リマインダー・費用の対象者が、あなたと{{name}}さんで入れ替わります。{{name}}さんのリマインダーは次にアプリを開いたときに変わるので、ひとこと伝えてください。連携を解除すると記録は{{name}}さんのもとに残ります。元に戻せるのは{{name}}さんだけです。',
     confirm: '変更する',
   },
   unlink: {
     label: '連携を解除',
-    detail: '記録は{{name}}さんのもとに残ります',
-    title: '{{name}}さんとの連携を解除しますか？',
+    detail: { patient: '記録はあなたに残ります', partner: '記録は{{name}}さんに残ります' },
+    pending: '解除しています…',
+    done: '{{name}}さんとの連携を解除しました',
+    title: '連携を解除しますか？',
     message: {
       patient:
         '記録はすべてあなたのもとに残ります。{{name}}さんは記録を見られなくなり、空の状態から始まります。',

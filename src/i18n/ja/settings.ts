@@ -33,9 +33,9 @@ export const settings: Translation<typeof english> = {
   data: {
     title: 'データ',
     export: 'すべての記録を書き出す',
-    exportDetail: 'JSON ファイル・オフラインでも使えます',
-    crashReports: 'クラッシュレポートを送信',
-    crashReportsDetail: '記録や名前は含まれません',
+    exportDetail: 'JSON 形式・オフライン可',
+    crashReports: '不具合の自動報告',
+    crashReportsDetail: '記録や名前は送りません',
   },
   privacy: {
     title: 'プライバシー',
@@ -43,21 +43,21 @@ export const settings: Translation<typeof english> = {
     server: {
       title: 'サーバーに保存するもの',
       detail:
-        'メールアドレス、表示名、設定、記録を保存します。通信は暗号化され、記録を開ける利用者はあなたと連携中のパートナーだけです。',
+        'メールアドレス、表示名、設定、ご利用プラン、記録と、ログイン中の端末のランダムな識別子を保存します。通信は暗号化され、記録を開ける利用者はあなたと連携中のパートナーだけです。',
     },
     phone: {
       title: 'この端末に保存するもの',
       detail:
-        'オフラインでも使えるよう記録のコピーを保存します。端末のバックアップには含まれず、ログアウトすると消去されます。',
+        'オフラインでも使えるよう記録のコピーを保存します。端末のバックアップには含まれず、この端末でログアウトすると消去されます。',
     },
     tracking: {
       title: 'トラッキングなし',
       detail: '広告や利用状況の解析はありません。',
     },
     crashes: {
-      title: 'クラッシュレポート',
+      title: '不具合の自動報告',
       detail:
-        'オンにしたときだけ、端末の機種とランダムな識別子を添えて Firebase Crashlytics に送信します。記録、名前、メールアドレスは含まれません。',
+        'オンにしたときだけ、端末の機種、OS のバージョン、ランダムな識別子を添えて Firebase Crashlytics に送信します。記録、名前、メールアドレスは含まれません。',
     },
     deletion: {
       title: 'アカウントの削除',

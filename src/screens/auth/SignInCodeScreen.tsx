@@ -73,6 +73,7 @@ export function SignInCodeScreen({ route }: AuthScreenProps<'SignInCode'>): Reac
         control={control}
         name="code"
         label={t('auth.code.label')}
+        hint={t('auth.code.hint')}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -26,6 +26,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
       keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}>
       <ScrollView
+        style={styles.introduction}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
@@ -42,7 +43,12 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
           <FeatureList />
         </View>
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
+      {/* Scrolls only when large text and the keyboard leave too little height. */}
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.form}
+        contentContainerStyle={[styles.formContent, { paddingBottom: insets.bottom + spacing.lg }]}>
         {expiredSession && <Notice tone="warning" message={t('auth.welcome.sessionExpired')} />}
         <EmailForm
           initialEmail={expiredSession?.lastEmail ?? ''}
@@ -51,13 +57,14 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
         <AppText variant="caption" color="textTertiary" align="center">
           {t('auth.welcome.privacy')}
         </AppText>
-      </View>
+      </ScrollView>
     </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.card },
+  introduction: { flex: 1 },
   content: { flexGrow: 1 },
   card: {
     gap: spacing.lg,
@@ -66,5 +73,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
+  form: { flexGrow: 0 },
+  formContent: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
 }));

@@ -1,4 +1,4 @@
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import { openScreen, renderApp } from '@test/renderApp';
 import { InMemoryServer } from '@test/server/InMemoryServer';
@@ -37,6 +37,18 @@ describe('Welcome', () => {
     expect(
       await screen.findByText('Enter an email address, like you@example.com.'),
     ).toBeOnTheScreen();
+  });
+
+  it('requests one code when the Send key is pressed during a request', async () => {
+    const { services } = renderWelcome();
+    const sendRequest = jest.fn(() => new Promise<never>(() => {}));
+    services.network.httpAdapter = sendRequest;
+    await requestCode();
+    await screen.findByRole('button', { busy: true });
+
+    await runAndFlush(() => fireEvent(screen.getByLabelText('Email'), 'submitEditing'));
+
+    expect(sendRequest).toHaveBeenCalledTimes(1);
   });
 
   it('says that the email could not be sent', async () => {

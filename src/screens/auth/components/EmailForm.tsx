@@ -23,15 +23,19 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNo
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
   });
-  const submit = handleSubmit(({ email }) =>
+  const submit = handleSubmit(({ email }) => {
+    // The keyboard's Send key stays active, and a second request would invalidate the first code.
+    if (requestCode.isPending) {
+      return;
+    }
     requestCode.mutate(
       { email, language },
       {
         onSuccess: () => onCodeSent(email),
         onError: (error) => setError('email', { message: getErrorMessage(error) }),
       },
-    ),
-  );
+    );
+  });
 
   return (
     <VStack gap="md">

@@ -21,11 +21,11 @@ export function LinkedCouple(): ReactNode {
   const roleNames = useRoleNames();
   const name = usePartnerName();
   const handOver = useHandOverPatientRole();
-  const unlinkPartner = useUnlinkAction();
+  const { isUnlinking, unlinkPartner } = useUnlinkAction();
 
   async function handOverRole(): Promise<void> {
     const isConfirmed = await confirm({
-      title: t('partner.handOver.title', { name }),
+      title: t('partner.handOver.title'),
       message: t('partner.handOver.message', { name }),
       confirmLabel: t('partner.handOver.confirm'),
     });
@@ -61,8 +61,12 @@ export function LinkedCouple(): ReactNode {
           icon={Unlink}
           tone="error"
           title={t('partner.unlink.label')}
-          detail={t('partner.unlink.detail', { name: roleNames.patient })}
-          onPress={() => void unlinkPartner()}
+          detail={
+            isUnlinking
+              ? t('partner.unlink.pending')
+              : t(`partner.unlink.detail.${ownRole}`, { name })
+          }
+          onPress={isUnlinking ? undefined : () => void unlinkPartner()}
         />
       </RowGroup>
     </>

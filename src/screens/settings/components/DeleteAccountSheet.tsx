@@ -4,6 +4,7 @@ import { AppText } from '@components/ui/AppText';
 import { Button } from '@components/ui/Button';
 import { Notice } from '@components/ui/Notice';
 import { Sheet } from '@components/ui/Sheet';
+import { useShowToast } from '@context/ToastProvider';
 import { useOwnRole, usePartner, usePartnerName } from '@hooks/queries/useMembers';
 import { useDeleteAccount } from '@hooks/queries/useSession';
 import { getErrorMessage } from '@i18n/getErrorMessage';
@@ -13,16 +14,27 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
   const { t } = useTranslation();
   const role = useOwnRole();
   const name = usePartnerName();
-  const unlinkPartner = useUnlinkAction();
+  const showToast = useShowToast();
+  const { isUnlinking, unlinkPartner } = useUnlinkAction();
   const deleteAccount = useDeleteAccount();
   const situation = usePartner() ? role : 'solo';
+
+  function confirmDeletion(): void {
+    // Success unmounts this sheet, so the callbacks of `mutate` would not run.
+    deleteAccount.mutateAsync().then(
+      () => showToast({ message: t('account.deletion.done') }),
+      () => undefined,
+    );
+  }
+
   const footer = (
     <>
       <Button
         variant="destructive"
         label={t('account.deletion.confirm')}
-        isBusy={deleteAccount.isPending}
-        onPress={() => deleteAccount.mutate()}
+        // A deletion that overtook the unlink would leave the records with the partner.
+        isBusy={deleteAccount.isPending || isUnlinking}
+        onPress={confirmDeletion}
       />
       {situation === 'patient' && (
         <Button
