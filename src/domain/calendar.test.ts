@@ -14,6 +14,7 @@ function listItems(records: Partial<CalendarRecords>) {
   const emptyRecords = {
     cycles: [],
     visits: [],
+    labValues: [],
     ivfRecords: [],
     embryos: [],
     pregnancyTests: [],

@@ -1,7 +1,6 @@
 import { sortBy } from './collections';
 import { getExpectedOvulation, getExpectedPeriod } from './cycles';
 import { listTransfers, type Transfer } from './embryos';
-import { hasPositiveResult } from './pregnancy';
 import {
   getRecordKey,
   type CalendarEvent,
@@ -11,6 +10,7 @@ import {
   type PregnancyTest,
   type Visit,
 } from './records';
+import { hasPositiveResult, listTestResults, type TestRecords } from './testResults';
 
 export type EventKind = CalendarEvent['kind'];
 
@@ -42,12 +42,10 @@ export interface CalendarItem {
   source: CalendarSource;
 }
 
-export interface CalendarRecords {
+export interface CalendarRecords extends TestRecords {
   cycles: readonly Cycle[];
-  visits: readonly Visit[];
   ivfRecords: readonly IvfRecord[];
   embryos: readonly Embryo[];
-  pregnancyTests: readonly PregnancyTest[];
   calendarEvents: readonly CalendarEvent[];
 }
 
@@ -58,7 +56,7 @@ export function listCalendarItems(records: CalendarRecords): CalendarItem[] {
     ...cycles.map((cycle) => createItem(cycle, 'period', cycle.startDate)),
     ...cycles
       .filter((cycle) => cycle.status === 'active')
-      .flatMap((cycle) => listPredictions(cycle, pregnancyTests)),
+      .flatMap((cycle) => listPredictions(cycle, records)),
     ...visits.map((visit) => createItem(visit, 'visit', visit.date, visit.time)),
     ...ivfRecords.map((record) =>
       createItem(record, 'retrieval', record.retrievalDate, record.retrievalTime),
@@ -67,10 +65,7 @@ export function listCalendarItems(records: CalendarRecords): CalendarItem[] {
       const [embryo] = transfer.embryos;
       return embryo ? createItem({ ...embryo, transfer }, 'transfer', transfer.date) : [];
     }),
-    // A urine test is usually taken at home.
-    ...pregnancyTests.map((test) =>
-      createItem(test, test.kind === 'urine' ? 'other' : 'visit', test.date),
-    ),
+    ...pregnancyTests.map((test) => createItem(test, getTestEventKind(test), test.date)),
     ...calendarEvents.map((event) => ({
       ...createItem(event, event.kind, event.date, event.time),
       isExpected: event.expected,
@@ -79,10 +74,20 @@ export function listCalendarItems(records: CalendarRecords): CalendarItem[] {
   return sortBy(items, ({ date, time, id }) => `${date} ${time ?? '24:00'} ${id}`);
 }
 
-function listPredictions(cycle: Cycle, pregnancyTests: readonly PregnancyTest[]): CalendarItem[] {
+/** A urine test is usually taken at home, and the others at the clinic. */
+export function getTestEventKind({ kind }: PregnancyTest): EventKind {
+  return kind === 'urine' ? 'other' : 'visit';
+}
+
+/** The latest cycle that has started by `date`. */
+export function findCycleOnDate(cycles: readonly Cycle[], date: string): Cycle | undefined {
+  const startedCycles = cycles.filter((cycle) => cycle.startDate <= date);
+  return sortBy(startedCycles, (cycle) => cycle.startDate).at(-1);
+}
+
+function listPredictions(cycle: Cycle, records: TestRecords): CalendarItem[] {
   const showsPeriod =
-    cycle.expectedPeriod !== null ||
-    !hasPositiveResult(pregnancyTests.filter((test) => test.cycleId === cycle.id));
+    cycle.expectedPeriod !== null || !hasPositiveResult(listTestResults(cycle.id, records));
   const items = [
     createItem(cycle, 'ovulation', getExpectedOvulation(cycle)),
     ...(showsPeriod ? [createItem(cycle, 'period', getExpectedPeriod(cycle))] : []),
@@ -121,7 +126,9 @@ function isRecorded(
   switch (source.recordType) {
     case 'visit':
       return (
-        source.endometriumMm !== null || visitResults.some(({ visitId }) => visitId === source.id)
+        source.endometriumMm !== null ||
+        source.smallFollicleCount !== null ||
+        visitResults.some(({ visitId }) => visitId === source.id)
       );
     case 'ivfRecord':
       return source.retrieved !== null;

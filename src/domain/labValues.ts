@@ -4,6 +4,8 @@ import type { LabValue } from './records';
 
 export type Comparator = NonNullable<LabValue['comparator']>;
 
+export type LabResult = Pick<LabValue, 'comparator' | 'value'>;
+
 export interface LabTest {
   name: string;
   unit: string;

@@ -13,8 +13,8 @@ const embryos = [
 ];
 const positiveTest = buildPregnancyTest({ date: '2027-03-24', urineResult: 'positive' });
 
-function getProgress(date: string, pregnancyTests: PregnancyTest[], cycle: Cycle = activeCycle) {
-  return getTransferProgress(cycle, { embryos, pregnancyTests }, date);
+function getProgress(date: string, testResults: PregnancyTest[], cycle: Cycle = activeCycle) {
+  return getTransferProgress(cycle, { embryos, testResults }, date);
 }
 
 function buildUltrasound(date: string, heartbeat: PregnancyTest['heartbeat']) {

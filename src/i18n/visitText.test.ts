@@ -2,7 +2,7 @@ import { buildFollicle, buildLabValue, buildVisit } from '@test/factories';
 import { getVisitSummary, getVisitTitle } from './visitText';
 
 it.each([
-  [{ purpose: 'scan', clinic: 'Sakura Clinic' }, 'Follicle scan'],
+  [{ purpose: 'scan', clinic: 'Sakura Clinic' }, 'Ultrasound scan'],
   [{ purpose: 'other', purposeText: 'Counselling' }, 'Counselling'],
   [{ clinic: 'Sakura Clinic' }, 'Sakura Clinic'],
   [{}, 'Clinic visit'],

@@ -1,4 +1,4 @@
-import { sortLabTests } from '@domain/labValues';
+import { sortLabTests, type LabResult } from '@domain/labValues';
 import type { Follicle, LabValue, Visit } from '@domain/records';
 import type { SemenField } from '@domain/visits';
 import { formatNumber, joinDetails } from './format';
@@ -25,10 +25,7 @@ export function getVisitSummary(
 }
 
 /** The number with its comparator, as in `<0.5`. */
-export function formatLabValue({
-  comparator,
-  value,
-}: Pick<LabValue, 'comparator' | 'value'>): string {
+export function formatLabValue({ comparator, value }: LabResult): string {
   return `${comparator ?? ''}${formatNumber(value)}`;
 }
 

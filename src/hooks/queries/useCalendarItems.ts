@@ -8,14 +8,23 @@ import { useRecords } from './useRecords';
 export function useCalendarItems(): CalendarItem[] {
   const cycles = useRecords('cycle');
   const visits = useRecords('visit');
+  const labValues = useRecords('labValue');
   const ivfRecords = useRecords('ivfRecord');
   const embryos = useRecords('embryo');
   const pregnancyTests = useRecords('pregnancyTest');
   const calendarEvents = useRecords('calendarEvent');
   return useMemo(
     () =>
-      listCalendarItems({ cycles, visits, ivfRecords, embryos, pregnancyTests, calendarEvents }),
-    [cycles, visits, ivfRecords, embryos, pregnancyTests, calendarEvents],
+      listCalendarItems({
+        cycles,
+        visits,
+        labValues,
+        ivfRecords,
+        embryos,
+        pregnancyTests,
+        calendarEvents,
+      }),
+    [cycles, visits, labValues, ivfRecords, embryos, pregnancyTests, calendarEvents],
   );
 }
 

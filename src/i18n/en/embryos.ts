@@ -108,6 +108,7 @@ export const embryos = {
     noneAvailable:
       'There are no fresh or frozen embryos yet. You can put the date on the calendar now, and pick them later.',
     embryoRequired: 'Pick at least one embryo, or undo the transfer.',
+    beforeRetrieval: 'This is before the egg retrieval on {{date}}.',
     save: 'Save transfer',
     schedule: 'Schedule transfer',
     undo: 'Undo this transfer',

@@ -21,7 +21,9 @@ export const pregnancyTests = {
   noResult: 'No result yet',
   hcg: 'hCG',
   hcgValue: 'hCG {{value}} mIU/mL',
-  hcgBelowLimit: 'For a result written like “<0.5”, enter 0.',
+  hcgSavedAs: 'This is saved as {{value}}.',
+  hiddenResult:
+    'The result you entered for another kind won’t be saved. To keep both, add them as two tests.',
   sac: 'Gestational sac',
   sacValue: 'Sac {{value}} mm',
   previous: 'Last: {{value}} on {{date}}',

@@ -8,6 +8,8 @@ export const records = {
     title: 'Start a cycle first',
     message: 'Visits, results and medicines are kept by cycle, day by day.',
   },
+  dateBeforeCycle: 'This is before the cycle started on {{date}}.',
+  dateInOtherCycle: 'This date is in “{{title}}”. Tap to use that cycle.',
   picker: {
     label: 'Cycle: {{title}}',
     title: 'Show a cycle',
@@ -55,7 +57,7 @@ export const records = {
     },
     follicles: 'Follicles',
     largest: 'Largest mm',
-    lining: 'Lining mm',
+    endometrium: 'Lining mm',
     editedBy: 'Edited by {{name}}',
     emptyTitle: 'Nothing recorded yet',
     emptyMessage: 'Add a visit, and its results appear here by cycle day.',

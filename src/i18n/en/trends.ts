@@ -1,6 +1,6 @@
 export const trends = {
   follicles: 'Follicles',
-  lining: 'Lining',
+  endometrium: 'Lining',
   hormones: 'Hormones',
   axisDay: 'Day {{day}}',
   point: 'Day {{day}}: {{value}}',
@@ -31,7 +31,7 @@ export const trends = {
       step: 'Step',
       outcome: 'Outcome',
       peakE2: 'Peak E2',
-      lining: 'Thickest lining',
+      endometrium: 'Thickest lining',
       retrieved: 'Eggs retrieved',
       mature: 'Mature',
       fertilised: 'Fertilised',

@@ -5,10 +5,10 @@ export const visits = {
   save: 'Save visit',
   saveAppointment: 'Save appointment',
   clinic: 'Clinic',
-  beforeCycle: 'This is before the cycle started on {{date}}.',
+  sameDayVisit: 'This day already has “{{title}}”. Tap to open it instead.',
   purpose: 'Purpose',
   purposeText: 'What is it for?',
-  scanTitle: 'Follicle scan',
+  scanTitle: 'Ultrasound scan',
   purposes: {
     scan: 'Scan',
     aih: 'AIH',
@@ -42,7 +42,7 @@ export const visits = {
     removeFollicle: 'Remove this follicle',
     smallFollicles: 'Small follicles',
     smallFolliclesHint: 'Counted, not measured',
-    lining: 'Lining',
+    endometrium: 'Lining',
     follicleCount_one: '{{count}} follicle',
     follicleCount_other: '{{count}} follicles',
   },
@@ -60,6 +60,7 @@ export const visits = {
   semen: {
     title: 'Semen analysis',
     removeTitle: 'Remove the semen analysis?',
+    concentrationHint: 'Millions per mL',
     fields: {
       volumeMl: 'Volume',
       concentrationMPerMl: 'Concentration',

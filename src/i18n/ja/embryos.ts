@@ -98,7 +98,7 @@ export const embryos: Translation<typeof english> = {
   },
   transfer: {
     title: '胚移植',
-    start: '胚を移植する',
+    start: '移植を記録',
     date: '移植日',
     pick: '移植する胚',
     selectedCount: '{{count}}個を選択中',
@@ -106,6 +106,7 @@ export const embryos: Translation<typeof english> = {
     noneAvailable:
       '移植できる胚がまだ登録されていません。先に予定だけ入れて、あとから胚を選べます。',
     embryoRequired: '胚を1個以上選ぶか、移植を取り消してください。',
+    beforeRetrieval: '採卵日（{{date}}）以降の日付を選んでください。',
     save: '移植を保存',
     schedule: '移植の予定を保存',
     undo: 'この移植を取り消す',

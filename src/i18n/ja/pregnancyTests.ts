@@ -8,12 +8,12 @@ export const pregnancyTests: Translation<typeof english> = {
   kinds: {
     urine: '尿検査',
     blood: '血中hCG',
-    ultrasound: '超音波',
+    ultrasound: 'エコー',
   },
   titles: {
     urine: '尿検査',
     blood: '血中hCG検査',
-    ultrasound: '超音波検査',
+    ultrasound: '妊娠確認のエコー',
   },
   result: '結果',
   results: {
@@ -24,19 +24,21 @@ export const pregnancyTests: Translation<typeof english> = {
   noResult: '結果は未入力',
   hcg: 'hCG',
   hcgValue: 'hCG {{value}} mIU/mL',
-  hcgBelowLimit: '「<0.5」のような結果は、0と入力してください。',
+  hcgSavedAs: '{{value}}として保存されます。',
+  hiddenResult:
+    'ほかの種類で入力した結果は保存されません。両方残すには、判定を分けて追加してください。',
   sac: '胎嚢の大きさ',
   sacValue: '胎嚢 {{value}} mm',
   previous: '前回：{{value}}（{{date}}）',
   heartbeat: '心拍',
   heartbeats: {
-    yes: 'あり',
-    no: 'なし',
-    unchecked: '未確認',
+    yes: '確認できた',
+    no: '確認できず',
+    unchecked: '未検査',
   },
   heartbeatSummaries: {
-    yes: '心拍あり',
-    no: '心拍なし',
+    yes: '心拍を確認',
+    no: '心拍は確認できず',
   },
   gestationalAge: '{{weeks}}週{{days}}日',
   gestationalAgeTitle: '妊娠週数',

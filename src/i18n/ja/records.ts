@@ -11,10 +11,12 @@ export const records: Translation<typeof english> = {
     title: 'まず周期を始めましょう',
     message: '通院や検査結果、お薬は、周期ごとに日を追って記録されます。',
   },
+  dateBeforeCycle: 'この周期の開始日（{{date}}）より前の日付です。',
+  dateInOtherCycle: '「{{title}}」の期間の日付です。タップするとその周期に切り替えます。',
   picker: {
     label: '周期：{{title}}',
     title: '表示する周期',
-    message: 'ホームには進行中の周期がそのまま表示されます。',
+    message: 'ホームの表示は変わりません。',
     manage: '周期の一覧・編集',
   },
   add: {
@@ -58,7 +60,7 @@ export const records: Translation<typeof english> = {
     },
     follicles: '卵胞の数',
     largest: '最大 mm',
-    lining: '内膜 mm',
+    endometrium: '内膜 mm',
     editedBy: '{{name}}さんが編集',
     emptyTitle: 'まだ記録がありません',
     emptyMessage: '通院を記録すると、周期の日数に沿ってここに並びます。',

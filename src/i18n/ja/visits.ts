@@ -8,10 +8,10 @@ export const visits: Translation<typeof english> = {
   save: '通院を保存',
   saveAppointment: '予約を保存',
   clinic: 'クリニック',
-  beforeCycle: 'この周期の開始日（{{date}}）より前の日付です。',
+  sameDayVisit: 'この日は「{{title}}」が登録済みです。タップすると開きます。',
   purpose: '目的',
   purposeText: '受診の内容',
-  scanTitle: '卵胞チェック',
+  scanTitle: 'エコー検査',
   purposes: {
     scan: 'エコー',
     aih: '人工授精',
@@ -44,8 +44,8 @@ export const visits: Translation<typeof english> = {
     next: '次へ',
     removeFollicle: 'この卵胞を削除',
     smallFollicles: '小さい卵胞',
-    smallFolliclesHint: '数だけ数えたもの',
-    lining: '内膜',
+    smallFolliclesHint: '測っていない個数',
+    endometrium: '内膜',
     follicleCount_other: '卵胞{{count}}個',
   },
   lab: {
@@ -62,6 +62,7 @@ export const visits: Translation<typeof english> = {
   semen: {
     title: '精液検査',
     removeTitle: '精液検査を削除しますか？',
+    concentrationHint: '4,500万なら45',
     fields: {
       volumeMl: '精液量',
       concentrationMPerMl: '精子濃度',

@@ -110,3 +110,16 @@ it('offers no retrieval outside an IVF cycle', async () => {
 
   expect(screen.queryByText('Egg retrieval')).toBeNull();
 });
+
+it('adds a pregnancy test on the selected day', async () => {
+  const { server, user } = await openCalendar();
+  await pressButton('Wednesday, January 20');
+  await pressButton('Add to this day');
+
+  await pressButton('Pregnancy test');
+  await pressButton('Save test');
+
+  await waitFor(() =>
+    expect(server.getRecords(user, 'pregnancyTest')).toMatchObject([{ date: '2027-01-20' }]),
+  );
+});

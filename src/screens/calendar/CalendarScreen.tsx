@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { TabPage } from '@components/TabPage';
 import { Chip } from '@components/ui/Chip';
 import { IconButton } from '@components/ui/IconButton';
+import { findCycleOnDate } from '@domain/calendar';
 import { useCalendarItems } from '@hooks/queries/useCalendarItems';
 import { useDoses } from '@hooks/queries/useDoses';
 import { useRecords } from '@hooks/queries/useRecords';
 import { useCurrentDate } from '@hooks/useNow';
-import { findCycleOnDate, getMonthRange } from './calendarDates';
+import { getMonthRange } from './calendarDates';
 import { AddToDaySheet } from './components/AddToDaySheet';
 import { DayAgenda } from './components/DayAgenda';
 import { MonthCard } from './components/MonthCard';
@@ -18,9 +19,9 @@ export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const currentDate = useCurrentDate();
   // Null follows the current date across midnight.
-  const [pickedDate, setPickedDate] = useState<string | null>(null);
+  const [userSelectedDate, setUserSelectedDate] = useState<string | null>(null);
   const [isAddSheetVisible, setIsAddSheetVisible] = useState(false);
-  const selectedDate = pickedDate ?? currentDate;
+  const selectedDate = userSelectedDate ?? currentDate;
   const cycle = findCycleOnDate(useRecords('cycle'), selectedDate);
   const { startDate, endDate } = getMonthRange(selectedDate);
   const doses = useDoses({ startDate, endDate });
@@ -48,7 +49,7 @@ export function CalendarScreen(): ReactNode {
 
   const headerActions = (
     <>
-      <Chip label={t('common.today')} onPress={() => setPickedDate(null)} />
+      <Chip label={t('common.today')} onPress={() => setUserSelectedDate(null)} />
       <IconButton
         icon={Plus}
         accessibilityLabel={t('calendar.add.label')}
@@ -62,7 +63,7 @@ export function CalendarScreen(): ReactNode {
         selectedDate={selectedDate}
         currentDate={currentDate}
         daysByDate={daysByDate}
-        onSelectDate={setPickedDate}
+        onSelectDate={setUserSelectedDate}
       />
       <DayAgenda {...deferredAgendaProps} />
       {isAddSheetVisible && (

@@ -1,9 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
-import { sortBy } from '@domain/collections';
 import { MAX_DATE, MIN_DATE, parseDate, toDateString } from '@domain/dates';
 import type { DateRange } from '@domain/doses/expandSchedules';
-import type { Cycle } from '@domain/records';
 
 export function getMonthStart(date: string): string {
   return `${date.slice(0, 7)}-01`;
@@ -20,10 +18,4 @@ export function getDateInOtherMonth(date: string, monthCount: number, currentDat
     return date;
   }
   return monthStart === getMonthStart(currentDate) ? currentDate : monthStart;
-}
-
-/** The latest cycle that has started by `date`. */
-export function findCycleOnDate(cycles: readonly Cycle[], date: string): Cycle | undefined {
-  const startedCycles = cycles.filter((cycle) => cycle.startDate <= date);
-  return sortBy(startedCycles, (cycle) => cycle.startDate).at(-1);
 }

@@ -23,7 +23,7 @@ const ROWS: readonly ComparisonRow[] = [
     getText: ({ peakE2Values }) => peakE2Values.map(formatLabValueWithUnit).join('\n'),
   },
   {
-    metric: 'lining',
+    metric: 'endometrium',
     getText: ({ maxEndometriumMm }) =>
       formatIfKnown(
         maxEndometriumMm,

@@ -3,7 +3,7 @@ import type { SyncRecord } from '@domain/records';
 import type { MainStackParamList } from '@navigation/types';
 import { buildCalendarEvent, buildCycle, buildEmbryo, buildIvfRecord } from '@test/factories';
 import { openScreen, renderApp } from '@test/renderApp';
-import { pickDateTime, pressButton, pressControl } from '@test/userActions';
+import { pickDateTime, pressButton, pressControl, runAndFlush } from '@test/userActions';
 
 const history = [
   buildCycle({ id: 'cycle-1', startDate: '2026-10-05', status: 'closed', outcome: 'freeze_all' }),
@@ -27,10 +27,12 @@ async function openTransferEditor(
   records: SyncRecord[],
   params: MainStackParamList['TransferEditor'] = {},
 ) {
-  const { server, user } = await renderApp({ records: [...history, ...records] });
+  const { server, user, partner } = await renderApp({ records: [...history, ...records] });
   openScreen('TransferEditor', params);
   return {
     getEmbryo: (id: string) => server.getRecords(user, 'embryo').find((embryo) => embryo.id === id),
+    deleteEmbryoAsPartner: (embryo: SyncRecord) =>
+      runAndFlush(() => server.deleteRecord(partner, embryo)),
     getEvents: () => server.getRecords(user, 'calendarEvent'),
   };
 }
@@ -82,6 +84,38 @@ it('replaces the scheduled transfer once an embryo is picked', async () => {
 
   await waitFor(() => expect(getEvents()).toEqual([]));
   expect(getEmbryo(frozenEmbryo.id)?.transferDate).toBe('2027-01-12');
+});
+
+it('refuses a date before the retrieval of a selected embryo', async () => {
+  await openTransferEditor([frozenEmbryo], { date: '2026-10-17' });
+
+  await pressControl('checkbox', /^3BB/);
+  await pressButton('Save transfer');
+
+  expect(
+    await screen.findByText('This is before the egg retrieval on Oct 18, 2026.'),
+  ).toBeOnTheScreen();
+});
+
+it('moves to the cycle that contains the date when asked', async () => {
+  const { getEmbryo } = await openTransferEditor([frozenEmbryo], { date: '2026-10-23' });
+
+  await pressControl('checkbox', /^3BB/);
+  await pressButton(/^This date is in/);
+  await pressButton('Save transfer');
+
+  await waitFor(() => expect(getEmbryo(frozenEmbryo.id)?.transferCycleId).toBe('cycle-1'));
+});
+
+it('keeps the scheduled transfer when the partner deletes the selected embryo', async () => {
+  const editor = await openTransferEditor([frozenEmbryo, scheduledTransfer]);
+  await pressControl('checkbox', /^3BB/);
+  await pickDateTime('Transfer date', '2027-01-13');
+
+  await editor.deleteEmbryoAsPartner(frozenEmbryo);
+  await pressButton('Schedule transfer');
+
+  await waitFor(() => expect(editor.getEvents()).toMatchObject([{ date: '2027-01-13' }]));
 });
 
 describe('a recorded transfer', () => {

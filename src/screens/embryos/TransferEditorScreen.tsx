@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { CycleDateNotice } from '@components/form/CycleDateNotice';
 import { DateAndTimeFields } from '@components/form/DateAndTimeFields';
 import { DateTimeField } from '@components/form/DateTimeField';
 import { DeleteRecordRow } from '@components/form/DeleteRecordRow';
@@ -22,9 +23,9 @@ import { EmbryoPicker } from './components/EmbryoPicker';
 import { UndoTransferRow } from './components/UndoTransferRow';
 import {
   buildTransferFormChanges,
+  createTransferFormSchema,
   isSelectable,
-  recordedTransferFormSchema,
-  transferFormSchema,
+  listSelectedEmbryos,
   type TransferFormValues,
 } from './transferForm';
 import { useEditedTransfer } from './useEditedTransfer';
@@ -41,23 +42,23 @@ export function TransferEditorScreen({
   // A stored transfer stays editable after its cycle changes to another step.
   const cycles = useCycles().filter(({ id, step }) => step === 'ivf' || id === stored?.cycleId);
   const embryos = sortEmbryos(records.embryos.filter((embryo) => isSelectable(embryo, transfer)));
-  const pickedEmbryos = transfer?.embryos ?? embryos.filter(({ id }) => id === params.embryoId);
+  const initialEmbryos = transfer?.embryos ?? embryos.filter(({ id }) => id === params.embryoId);
   const values: TransferFormValues = {
     cycleId: stored?.cycleId ?? cycles.find(({ id }) => id === defaultCycleId)?.id ?? null,
     date: stored?.date ?? params.date ?? currentDate,
     time: event?.time ?? null,
-    embryoIds: pickedEmbryos.map(({ id }) => id).sort(),
+    embryoIds: initialEmbryos.map(({ id }) => id).sort(),
   };
   const editor = useEditor({
-    schema: transfer ? recordedTransferFormSchema : transferFormSchema,
+    schema: createTransferFormSchema(records),
     values,
     records: transfer?.embryos ?? (event ? [event] : []),
     buildChanges: (output) => buildTransferFormChanges(output, records),
   });
-  const { control } = editor.form;
+  const { control, setValue } = editor.form;
   const [cycleId, date, embryoIds] = useWatch({ control, name: ['cycleId', 'date', 'embryoIds'] });
   const cycle = cycles.find(({ id }) => id === cycleId);
-  const isScheduling = !transfer && embryoIds.length === 0;
+  const isScheduling = !transfer && listSelectedEmbryos(records.embryos, embryoIds).length === 0;
 
   const title = t('embryos.transfer.title');
   const dateProps = { control, name: 'date', label: t('embryos.transfer.date') } as const;
@@ -79,6 +80,12 @@ export function TransferEditorScreen({
       ) : (
         <DateTimeField {...dateProps} mode="date" />
       )}
+      <CycleDateNotice
+        cycle={cycle}
+        date={date}
+        requiredStep="ivf"
+        onChangeCycle={(id) => setValue('cycleId', id, { shouldDirty: true })}
+      />
       <SelectField
         control={control}
         name="cycleId"

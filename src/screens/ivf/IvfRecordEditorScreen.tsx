@@ -3,6 +3,7 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { CycleDateNotice } from '@components/form/CycleDateNotice';
 import { DateAndTimeFields } from '@components/form/DateAndTimeFields';
 import { DeleteRecordRow } from '@components/form/DeleteRecordRow';
 import { EditorPage } from '@components/form/EditorPage';
@@ -104,6 +105,7 @@ export function IvfRecordEditorScreen({
         timeName="retrievalTime"
         label={t('embryos.record.date')}
       />
+      <CycleDateNotice cycle={cycle} date={retrievalDate} />
       {retrievalDate > currentDate && (
         <Notice icon={CalendarClock} message={t('embryos.record.scheduledHint')} />
       )}

@@ -50,3 +50,19 @@ it('deletes the test after a confirmation', async () => {
 
   await waitFor(() => expect(server.getRecords(user, 'pregnancyTest')).toEqual([]));
 });
+
+it('says how an hCG below the detection limit is saved', async () => {
+  await openTestEditor(bloodTest.id);
+
+  await fillField('hCG', '<0.5');
+
+  expect(screen.getByText('This is saved as 0.')).toBeOnTheScreen();
+});
+
+it('warns that another kind discards the entered result', async () => {
+  await openTestEditor(bloodTest.id);
+
+  await chooseOption('Ultrasound');
+
+  expect(screen.getByText(/^The result you entered for another kind/)).toBeOnTheScreen();
+});

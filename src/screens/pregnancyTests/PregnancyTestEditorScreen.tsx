@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@components/form/ChoiceField';
+import { CycleDateNotice } from '@components/form/CycleDateNotice';
 import { CycleField } from '@components/form/CycleField';
 import { DateTimeField } from '@components/form/DateTimeField';
 import { DeleteRecordRow } from '@components/form/DeleteRecordRow';
@@ -11,6 +12,7 @@ import { useEditor } from '@components/form/useEditor';
 import { MissingRecordPage } from '@components/MissingRecordPage';
 import { getTransferProgress } from '@domain/pregnancy';
 import { buildSaveChanges } from '@domain/recordChanges';
+import { TEST_KINDS } from '@domain/testResults';
 import { useActiveCycle } from '@hooks/queries/useCycles';
 import { useRecord, useRecords } from '@hooks/queries/useRecords';
 import { useCurrentDate } from '@hooks/useNow';
@@ -21,7 +23,6 @@ import { ResultFields } from './components/ResultFields';
 import {
   createPregnancyTestFormValues,
   pregnancyTestFormSchema,
-  TEST_KINDS,
   toPregnancyTestFormValues,
 } from './pregnancyTestForm';
 
@@ -48,10 +49,10 @@ export function PregnancyTestEditorScreen({
     records: test ? [test] : [],
     buildChanges: (fields) => buildSaveChanges('pregnancyTest', test, fields),
   });
-  const { control } = editor.form;
+  const { control, setValue } = editor.form;
   const [cycleId, date] = useWatch({ control, name: ['cycleId', 'date'] });
   const cycle = useRecord('cycle', cycleId ?? undefined);
-  const progress = cycle && getTransferProgress(cycle, { embryos, pregnancyTests: [] }, date);
+  const progress = cycle && getTransferProgress(cycle, { embryos, testResults: [] }, date);
 
   if (isMissing) {
     return <MissingRecordPage title={t('pregnancyTests.title')} />;
@@ -67,6 +68,11 @@ export function PregnancyTestEditorScreen({
       saveLabel={t('pregnancyTests.save')}
       isDeleted={isDeleted}>
       <DateTimeField control={control} name="date" mode="date" label={t('common.date')} />
+      <CycleDateNotice
+        cycle={cycle}
+        date={date}
+        onChangeCycle={(id) => setValue('cycleId', id, { shouldDirty: true })}
+      />
       <ChoiceField
         control={control}
         name="kind"

@@ -1,31 +1,27 @@
+import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
+import {
+  MILLIMETRE_RULES,
+  optionalLabResultSchema,
+  requiredCycleIdSchema,
+} from '@components/form/clinicalSchemas';
 import { dateSchema, optionalNumberSchema, toNumberText } from '@components/form/fieldSchemas';
-import { normalizeWidth } from '@domain/numberInput';
+import { HCG } from '@domain/labValues';
 import type { PregnancyTest } from '@domain/records';
-import { i18n } from '@i18n/i18n';
+import { TEST_KINDS, toHcgValue } from '@domain/testResults';
 
-export const TEST_KINDS = ['urine', 'blood', 'ultrasound'] as const;
 export const URINE_RESULTS = ['positive', 'negative', 'unclear'] as const;
 export const HEARTBEAT_RESULTS = ['yes', 'no', 'unchecked'] as const;
-export const HCG_UNIT = 'mIU/mL';
 
-const hcgSchema = z
-  .string()
-  .refine((text) => !normalizeWidth(text).startsWith('<'), {
-    error: () => i18n.t('pregnancyTests.hcgBelowLimit'),
-  })
-  .pipe(optionalNumberSchema({ max: 10_000_000, units: [HCG_UNIT] }));
+export const hcgResultSchema = optionalLabResultSchema([HCG.unit]);
 
 const fieldsSchema = z.object({
-  cycleId: z
-    .string()
-    .nullable()
-    .pipe(z.string({ error: () => i18n.t('validation.choiceRequired') })),
+  cycleId: requiredCycleIdSchema,
   date: dateSchema,
   kind: z.enum(TEST_KINDS),
   urineResult: z.enum(URINE_RESULTS).nullable(),
-  hcg: hcgSchema,
-  sacMm: optionalNumberSchema({ max: 100, units: ['mm'] }),
+  hcg: hcgResultSchema.transform((result) => result && toHcgValue(result)),
+  sacMm: optionalNumberSchema(MILLIMETRE_RULES),
   heartbeat: z.enum(HEARTBEAT_RESULTS),
 });
 
@@ -40,6 +36,11 @@ function clearHiddenFields(values: PregnancyTestFormValues): PregnancyTestFormVa
     ...(values.kind !== 'blood' && { hcg: '' }),
     ...(values.kind !== 'ultrasound' && { sacMm: '', heartbeat: 'unchecked' }),
   };
+}
+
+/** Whether saving `values` would discard a result that was entered for another kind. */
+export function hasHiddenResult(values: PregnancyTestFormValues): boolean {
+  return !isEqual(values, clearHiddenFields(values));
 }
 
 export const pregnancyTestFormSchema = z

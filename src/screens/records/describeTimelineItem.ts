@@ -1,4 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
+import { getTestEventKind } from '@domain/calendar';
 import { sortBy } from '@domain/collections';
 import { sumCosts } from '@domain/costs';
 import type { SyncRecord } from '@domain/records';
@@ -85,7 +86,7 @@ export function describeTimelineItem(
       };
     case 'pregnancyTest':
       return {
-        tone: 'visit',
+        tone: getKindTone(getTestEventKind(item.test)),
         title: getPregnancyTestTitle(item.test),
         detail: getPregnancyTestSummary(item.test),
         status,

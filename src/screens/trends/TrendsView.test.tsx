@@ -46,7 +46,7 @@ it('summarises the follicles of each day', async () => {
   await expectChart('Follicles by cycle day. Day 5: 2 follicles, largest 12.5 mm');
 });
 
-it('charts the lining', async () => {
+it('charts the endometrium', async () => {
   await openTrends([buildVisit({ date: '2027-01-10', endometriumMm: 8.4 })]);
 
   await expectChart('Lining (mm) by cycle day. Day 7: 8.4');

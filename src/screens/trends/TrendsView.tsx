@@ -33,7 +33,7 @@ export function TrendsView({ cycle }: { cycle: Cycle }): ReactNode {
   const pregnancyTests = useRecords('pregnancyTest');
   // Undefined selects the default overlay, and null selects none.
   const [overlayCycleId, setOverlayCycleId] = useState<string | null>();
-  const { overlayCycle, follicles, lining, labs } = useMemo(() => {
+  const { overlayCycle, follicles, endometrium, labs } = useMemo(() => {
     const records = { visits, pregnancyTests };
     const overlay =
       overlayCycleId === undefined
@@ -42,7 +42,7 @@ export function TrendsView({ cycle }: { cycle: Cycle }): ReactNode {
     return { overlayCycle: overlay, ...buildCycleTrends(cycle, overlay, records) };
   }, [cycle, cycles, overlayCycleId, visits, pregnancyTests]);
   const otherCycles = cycles.filter(({ id }) => id !== cycle.id);
-  const isEmpty = follicles.points.length + lining.points.length + labs.length === 0;
+  const isEmpty = follicles.points.length + endometrium.points.length + labs.length === 0;
 
   return (
     <ScrollView contentContainerStyle={screenStyles.content}>
@@ -63,12 +63,16 @@ export function TrendsView({ cycle }: { cycle: Cycle }): ReactNode {
         title={t('trends.hormones')}
         trends={labs.filter(({ name }) => name !== HCG.name)}
       />
-      {lining.points.length > 0 && (
+      {endometrium.points.length > 0 && (
         <Card>
-          <SectionTitle isInCard title={t('trends.lining')} caption={t('visits.millimetres')} />
+          <SectionTitle
+            isInCard
+            title={t('trends.endometrium')}
+            caption={t('visits.millimetres')}
+          />
           <TrendChart
-            measurement={{ name: t('trends.lining'), unit: t('visits.millimetres') }}
-            trend={lining}
+            measurement={{ name: t('trends.endometrium'), unit: t('visits.millimetres') }}
+            trend={endometrium}
           />
         </Card>
       )}

@@ -1,4 +1,4 @@
-import { buildDayAxis, spreadFollicles } from './chartLayout';
+import { buildDayAxis, offsetFollicles } from './chartLayout';
 
 function buildPoint(day: number) {
   return { day, value: 12, comparator: null };
@@ -24,7 +24,7 @@ it('separates follicles of equal size', () => {
     side,
   }));
 
-  const days = spreadFollicles(points, buildDayAxis(points, [])).map(({ day }) => day);
+  const days = offsetFollicles(points, buildDayAxis(points, [])).map(({ day }) => day);
 
   expect(new Set(days).size).toBe(4);
 });

@@ -36,7 +36,7 @@ export function buildDayAxis(
 }
 
 /** Moves each follicle off its day, toward its side, into two columns so that equal sizes both show. */
-export function spreadFollicles(
+export function offsetFollicles(
   points: readonly FolliclePoint[],
   { minDay, maxDay }: DayAxis,
 ): FolliclePoint[] {

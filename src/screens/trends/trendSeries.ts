@@ -34,7 +34,7 @@ export interface LabTrend extends Trend, LabTest {
 
 export interface CycleTrends {
   follicles: Trend<FolliclePoint>;
-  lining: Trend;
+  endometrium: Trend;
   labs: LabTrend[];
 }
 
@@ -46,7 +46,7 @@ export interface TrendRecords {
 
 type Measurements = {
   follicles: FolliclePoint[];
-  lining: TrendPoint[];
+  endometrium: TrendPoint[];
   labs: (TrendPoint & LabTest)[];
 };
 
@@ -109,7 +109,7 @@ export function buildCycleTrends(
   }));
   return {
     follicles: buildTrend(({ follicles }) => follicles),
-    lining: buildTrend(({ lining }) => lining),
+    endometrium: buildTrend(({ endometrium }) => endometrium),
     labs: sortLabTests(labTrends),
   };
 }
@@ -126,7 +126,7 @@ function listMeasurements(cycle: Cycle, records: TrendRecords): Measurements {
   const pregnancyTests = records.pregnancyTests.filter(({ cycleId }) => cycleId === cycle.id);
   return {
     follicles: toPoints(cycle, listFollicleSizes(visits)),
-    lining: toPoints(cycle, listLiningValues(visits)),
+    endometrium: toPoints(cycle, listEndometriumValues(visits)),
     labs: toPoints(cycle, listLabValues(visits, pregnancyTests)),
   };
 }
@@ -148,7 +148,7 @@ function listFollicleSizes(visits: VisitDetails[]): (DatedValue & { side: Follic
   );
 }
 
-function listLiningValues(visits: VisitDetails[]): DatedValue[] {
+function listEndometriumValues(visits: VisitDetails[]): DatedValue[] {
   return visits.flatMap(({ visit: { date, endometriumMm } }) =>
     endometriumMm === null ? [] : { date, value: endometriumMm, comparator: null },
   );

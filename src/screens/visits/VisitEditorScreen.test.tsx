@@ -52,6 +52,14 @@ it('starts with the clinic of the latest visit', async () => {
   expect(await screen.findByLabelText('Clinic')).toHaveDisplayValue('Sakura Clinic');
 });
 
+it('offers to open the visit that the date already has', async () => {
+  await openNewVisit([{ ...visit, date: '2027-01-11' }]);
+
+  await pressButton(/^This day already has “Sakura Clinic”/);
+
+  expect(await screen.findByLabelText('Lining')).toHaveDisplayValue('6.8');
+});
+
 it('treats a future date as an appointment, with no results', async () => {
   await openNewVisit();
 
@@ -228,7 +236,7 @@ describe('lab values', () => {
 
 describe('previous values', () => {
   it.each([
-    ['the lining', 'Last: 6.8'],
+    ['the endometrium', 'Last: 6.8'],
     ['the follicles', 'Last: 14'],
     ['a lab value', 'Last: 395'],
   ])('shows the previous value of %s', async (_, expectedHint) => {

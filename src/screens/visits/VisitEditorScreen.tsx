@@ -1,7 +1,9 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { CycleDateNotice } from '@components/form/CycleDateNotice';
 import { CycleField } from '@components/form/CycleField';
 import { DeleteRecordRow } from '@components/form/DeleteRecordRow';
 import { EditorPage } from '@components/form/EditorPage';
@@ -17,7 +19,8 @@ import { useActiveCycle, useCycles } from '@hooks/queries/useCycles';
 import { useVisitDetails } from '@hooks/queries/useVisitDetails';
 import { useCurrentDate } from '@hooks/useNow';
 import { getCycleDayText } from '@i18n/cycleText';
-import { formatDate, formatYen } from '@i18n/format';
+import { formatYen } from '@i18n/format';
+import { getVisitTitle } from '@i18n/visitText';
 import type { MainScreenProps } from '@navigation/types';
 import { NoCycleState } from '@screens/records/components/NoCycleState';
 import { LabValuesCard } from './components/LabValuesCard';
@@ -88,6 +91,7 @@ interface VisitEditorProps {
 
 function VisitEditor({ allVisits, stored, values, isDeleted }: VisitEditorProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const currentDate = useCurrentDate();
   const cycles = useCycles();
   const editor = useEditor({
@@ -96,7 +100,7 @@ function VisitEditor({ allVisits, stored, values, isDeleted }: VisitEditorProps)
     records: stored ? listVisitRecords(stored) : [],
     buildChanges: (output) => buildVisitChanges(stored, output),
   });
-  const { control } = editor.form;
+  const { control, setValue } = editor.form;
   const [cycleId, date, time] = useWatch({ control, name: ['cycleId', 'date', 'time'] });
   const hasEnteredResults = useWatch({ control, compute: hasResults });
   const visitId = stored?.visit.id;
@@ -105,6 +109,10 @@ function VisitEditor({ allVisits, stored, values, isDeleted }: VisitEditorProps)
     [allVisits, visitId, cycleId, date, time],
   );
   const cycle = cycles.find(({ id }) => id === cycleId);
+  const sameDayVisit =
+    stored || editor.isSaving
+      ? undefined
+      : allVisits.find(({ visit }) => visit.date === date)?.visit;
   const isAppointment = date > currentDate;
   const showsResults = !isAppointment || hasEnteredResults;
 
@@ -115,13 +123,21 @@ function VisitEditor({ allVisits, stored, values, isDeleted }: VisitEditorProps)
       subtitle={cycle && getCycleDayText(cycle, date)}
       saveLabel={t(isAppointment ? 'visits.saveAppointment' : 'visits.save')}
       isDeleted={isDeleted}>
-      <VisitFields control={control} />
-      {cycle && date < cycle.startDate && (
-        <Notice
-          tone="warning"
-          message={t('visits.beforeCycle', { date: formatDate(cycle.startDate, 'full') })}
+      <VisitFields control={control}>
+        <CycleDateNotice
+          cycle={cycle}
+          date={date}
+          onChangeCycle={(id) => setValue('cycleId', id, { shouldDirty: true })}
         />
-      )}
+        {sameDayVisit && (
+          <Notice
+            message={t('visits.sameDayVisit', { title: getVisitTitle(sameDayVisit) })}
+            onPress={() =>
+              navigation.dispatch(StackActions.replace('VisitEditor', { visitId: sameDayVisit.id }))
+            }
+          />
+        )}
+      </VisitFields>
       {showsResults ? (
         <>
           <UltrasoundCard control={control} history={history} />
@@ -134,7 +150,7 @@ function VisitEditor({ allVisits, stored, values, isDeleted }: VisitEditorProps)
         control={control}
         history={history}
         stored={stored}
-        offersSemenAnalysis={showsResults}
+        canAddSemenAnalysis={showsResults}
       />
       <TextField control={control} name="note" label={t('common.note')} multiline />
       {cycles.length > 1 && <CycleField control={control} name="cycleId" />}

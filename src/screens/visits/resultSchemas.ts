@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { MILLIMETRE_RULES, optionalLabResultSchema } from '@components/form/clinicalSchemas';
 import {
   optionalNumberSchema,
   textSchema,
   toNumberText,
   type NumberRules,
 } from '@components/form/fieldSchemas';
-import { findLabPreset, splitComparator } from '@domain/labValues';
+import { findLabPreset } from '@domain/labValues';
 import type { Follicle, LabValue, SemenAnalysis } from '@domain/records';
 import { FOLLICLE_SIDES } from '@domain/visits';
 import { i18n } from '@i18n/i18n';
@@ -13,10 +14,8 @@ import { formatLabValue } from '@i18n/visitText';
 
 // The rows of the visit form. A row with no measurement is valid, and is not saved.
 
-export const MILLIMETRE_RULES: NumberRules = { max: 100, units: ['mm'] };
 const PERCENT_RULES: NumberRules = { max: 100, units: ['%'] };
-const labNumberSchema = optionalNumberSchema({ max: 10_000_000 });
-const requiredError = (): string => i18n.t('validation.required');
+const getRequiredMessage = (): string => i18n.t('validation.required');
 
 export const follicleRowSchema = z.object({
   id: z.string(),
@@ -24,31 +23,21 @@ export const follicleRowSchema = z.object({
   sizeMm: optionalNumberSchema(MILLIMETRE_RULES),
 });
 
-const labResultSchema = z.string().transform((text, context) => {
-  const { comparator, numberText } = splitComparator(text);
-  const { data: value = null, error } = labNumberSchema.safeParse(numberText);
-  if (error || (comparator !== null && value === null)) {
-    const message = error?.issues[0]?.message ?? i18n.t('validation.notNumber');
-    context.addIssue({ code: 'custom', message });
-  }
-  return value === null ? null : { value, comparator };
-});
-
 export const labValueRowSchema = z
   .object({
     id: z.string(),
     name: textSchema(40).transform((name) => findLabPreset(name)?.name ?? name),
-    value: labResultSchema,
+    value: optionalLabResultSchema(),
     unit: textSchema(20),
   })
   .refine(({ name, value }) => value === null || name !== '', {
     path: ['name'],
-    error: requiredError,
+    error: getRequiredMessage,
   })
   // Dropping a row whose name the user typed would lose that text.
   .refine(({ name, value }) => value !== null || name === '' || findLabPreset(name), {
     path: ['value'],
-    error: requiredError,
+    error: getRequiredMessage,
   });
 
 export const semenAnalysisRowSchema = z.object({

@@ -40,7 +40,7 @@ export function buildVisitChanges(
  * The date and cycle of the cost `costId` once its visit is saved as `editedVisit`. Each follows
  * the visit, unless the stored cost has one of its own, as a later payment does.
  */
-export function getCostPlacement(
+export function getCostDateAndCycle(
   costId: string,
   stored: VisitDetails | undefined,
   editedVisit: Pick<Visit, 'date' | 'cycleId'>,
@@ -64,7 +64,7 @@ function getCostFields(
 ): Omit<RecordFields<'cost'>, 'visitId'> {
   return {
     ...fields,
-    ...getCostPlacement(id, stored, output),
+    ...getCostDateAndCycle(id, stored, output),
     payee: fields.payee || getDefaultPayee(fields.category, output.clinic),
   };
 }

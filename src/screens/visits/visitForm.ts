@@ -1,5 +1,6 @@
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
+import { MILLIMETRE_RULES } from '@components/form/clinicalSchemas';
 import {
   dateSchema,
   optionalNumberSchema,
@@ -12,7 +13,6 @@ import { costFormSchema, toCostFormValues } from '@screens/costs/costForm';
 import {
   follicleRowSchema,
   labValueRowSchema,
-  MILLIMETRE_RULES,
   semenAnalysisRowSchema,
   toFollicleRow,
   toLabValueRow,

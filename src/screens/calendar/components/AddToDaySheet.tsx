@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import TestTube from 'lucide-react-native/icons/test-tube';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@components/ui/Row';
@@ -34,15 +36,15 @@ export function AddToDaySheet({ date, cycle, onClose }: AddToDaySheetProps): Rea
 
   function renderAction(
     kind: EventKind,
-    text: { title: string; detail?: string },
+    content: { title: string; detail?: string; icon?: LucideIcon },
     runAction: () => unknown,
   ): ReactNode {
     return (
       <Row
-        key={kind}
-        {...text}
+        key={content.title}
         icon={EVENT_ICONS[kind]}
         tone={getKindTone(kind)}
+        {...content}
         onPress={() => {
           onClose();
           runAction();
@@ -69,6 +71,10 @@ export function AddToDaySheet({ date, cycle, onClose }: AddToDaySheetProps): Rea
         {isIvf &&
           renderAction('transfer', { title: t('embryos.transfer.title') }, () =>
             navigation.navigate('TransferEditor', params),
+          )}
+        {cycle &&
+          renderAction('visit', { title: t('pregnancyTests.title'), icon: TestTube }, () =>
+            navigation.navigate('PregnancyTestEditor', params),
           )}
         {renderAction(
           'other',

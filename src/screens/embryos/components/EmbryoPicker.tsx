@@ -11,7 +11,11 @@ import { VStack } from '@components/ui/Stack';
 import { Touchable } from '@components/ui/Touchable';
 import type { Embryo } from '@domain/records';
 import { useTheme } from '@theme/useTheme';
-import type { TransferFormOutput, TransferFormValues } from '../transferForm';
+import {
+  listSelectedEmbryos,
+  type TransferFormOutput,
+  type TransferFormValues,
+} from '../transferForm';
 import { EmbryoRow } from './EmbryoRow';
 
 interface EmbryoPickerProps {
@@ -23,11 +27,11 @@ export function EmbryoPicker({ control, embryos }: EmbryoPickerProps): ReactNode
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { field, fieldState } = useController({ control, name: 'embryoIds' });
-  const count = field.value.length;
+  const count = listSelectedEmbryos(embryos, field.value).length;
 
   function toggleEmbryo(embryoId: string): void {
     const otherIds = field.value.filter((id) => id !== embryoId);
-    field.onChange(otherIds.length < count ? otherIds : [...otherIds, embryoId].sort());
+    field.onChange(field.value.includes(embryoId) ? otherIds : [...otherIds, embryoId].sort());
   }
 
   if (embryos.length === 0) {
@@ -41,8 +45,8 @@ export function EmbryoPicker({ control, embryos }: EmbryoPickerProps): ReactNode
       />
       <RowGroup>
         {embryos.map((embryo) => {
-          const isPicked = field.value.includes(embryo.id);
-          const checkbox = isPicked ? (
+          const isSelected = field.value.includes(embryo.id);
+          const checkbox = isSelected ? (
             <SquareCheck size={28} color={colors.onPrimary} fill={colors.primary} />
           ) : (
             <Square size={28} strokeWidth={1.5} color={colors.textTertiary} />
@@ -51,7 +55,7 @@ export function EmbryoPicker({ control, embryos }: EmbryoPickerProps): ReactNode
             <Touchable
               key={embryo.id}
               role="checkbox"
-              aria-checked={isPicked}
+              aria-checked={isSelected}
               onPress={() => toggleEmbryo(embryo.id)}>
               <EmbryoRow embryo={embryo} trailing={checkbox} />
             </Touchable>

@@ -4,6 +4,7 @@ import {
   buildCycle,
   buildEmbryo,
   buildIvfRecord,
+  buildLabValue,
   buildPregnancyTest,
   buildVisit,
 } from '@test/factories';
@@ -49,6 +50,15 @@ it('shows the days since the transfer', async () => {
 
 it('shows the gestational age after a positive test', async () => {
   await renderApp({ records: [cycle, ...transferRecords, positiveTest] });
+
+  expect(await screen.findByText('4w0d')).toBeOnTheScreen();
+});
+
+it('shows the gestational age after an hCG entered in a visit for a pregnancy test', async () => {
+  const visit = buildVisit({ date: '2027-01-11', purpose: 'pregnancy_test' });
+  const hcg = buildLabValue({ visitId: visit.id, name: 'hCG', unit: 'mIU/mL', value: 182 });
+
+  await renderApp({ records: [cycle, ...transferRecords, visit, hcg] });
 
   expect(await screen.findByText('4w0d')).toBeOnTheScreen();
 });

@@ -60,6 +60,7 @@ export function EmbryoFields({ embryo, index, onEdit, onRemove }: EmbryoFieldsPr
         )}
         autoCapitalize="characters"
         autoCorrect={false}
+        autoFocus={embryo.grade === ''}
         onChangeText={onEdit}
       />
       <CountField
@@ -73,6 +74,7 @@ export function EmbryoFields({ embryo, index, onEdit, onRemove }: EmbryoFieldsPr
         control={control}
         name={`${path}.stage`}
         label={t('embryos.embryo.stage')}
+        layout="row"
         options={EMBRYO_STAGES.map((value) => ({ value, label: t(`embryos.stages.${value}`) }))}
         onChange={revalidateGrade}
       />

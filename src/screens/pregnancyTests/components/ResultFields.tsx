@@ -2,12 +2,16 @@ import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@components/form/ChoiceField';
+import { toNumberText } from '@components/form/fieldSchemas';
 import { TextField } from '@components/form/TextField';
-import { sortBy } from '@domain/collections';
-import { useRecords } from '@hooks/queries/useRecords';
+import { Notice } from '@components/ui/Notice';
+import { HCG } from '@domain/labValues';
+import { toHcgValue } from '@domain/testResults';
+import { useTestResults } from '@hooks/queries/useTestResults';
 import { formatDate, formatNumber } from '@i18n/format';
 import {
-  HCG_UNIT,
+  hasHiddenResult,
+  hcgResultSchema,
   HEARTBEAT_RESULTS,
   URINE_RESULTS,
   type PregnancyTestFormOutput,
@@ -22,26 +26,36 @@ interface ResultFieldsProps {
 /** The fields of the chosen kind of test. */
 export function ResultFields({ control, pregnancyTestId }: ResultFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const [kind, cycleId, date] = useWatch({ control, name: ['kind', 'cycleId', 'date'] });
-  const earlierTests = useRecords('pregnancyTest').filter(
-    (test) => test.id !== pregnancyTestId && test.cycleId === cycleId && test.date < date,
+  const [kind, cycleId, date, hcg] = useWatch({
+    control,
+    name: ['kind', 'cycleId', 'date', 'hcg'],
+  });
+  const discardsResult = useWatch({ control, compute: hasHiddenResult });
+  const earlierResults = useTestResults(cycleId ?? undefined).filter(
+    (result) => result.id !== pregnancyTestId && result.date < date,
   );
 
-  function getPreviousValueText(name: 'hcg' | 'sacMm'): string | undefined {
-    const [text] = sortBy(earlierTests, (test) => test.date, 'descending').flatMap((test) => {
-      const value = test[name];
-      return value === null
-        ? []
-        : t('pregnancyTests.previous', {
-            value: formatNumber(value),
-            date: formatDate(test.date, 'monthDay'),
-          });
-    });
-    return text;
+  function getPreviousValueHint(name: 'hcg' | 'sacMm'): string | undefined {
+    const previousResult = earlierResults.filter((result) => result[name] !== null).at(-1);
+    return (
+      previousResult &&
+      t('pregnancyTests.previous', {
+        value: toNumberText(previousResult[name]),
+        date: formatDate(previousResult.date, 'monthDay'),
+      })
+    );
+  }
+
+  function getHcgHint(): string | undefined {
+    const { data: result } = hcgResultSchema.safeParse(hcg);
+    return result?.comparator
+      ? t('pregnancyTests.hcgSavedAs', { value: formatNumber(toHcgValue(result)) })
+      : getPreviousValueHint('hcg');
   }
 
   return (
     <>
+      {discardsResult && <Notice tone="warning" message={t('pregnancyTests.hiddenResult')} />}
       {kind === 'urine' && (
         <ChoiceField
           control={control}
@@ -58,8 +72,8 @@ export function ResultFields({ control, pregnancyTestId }: ResultFieldsProps): R
           control={control}
           name="hcg"
           label={t('pregnancyTests.hcg')}
-          hint={getPreviousValueText('hcg')}
-          unit={HCG_UNIT}
+          hint={getHcgHint()}
+          unit={HCG.unit}
           inputMode="decimal"
         />
       )}
@@ -69,8 +83,8 @@ export function ResultFields({ control, pregnancyTestId }: ResultFieldsProps): R
             control={control}
             name="sacMm"
             label={t('pregnancyTests.sac')}
-            hint={getPreviousValueText('sacMm')}
-            unit="mm"
+            hint={getPreviousValueHint('sacMm')}
+            unit={t('visits.millimetres')}
             inputMode="decimal"
           />
           <ChoiceField

@@ -15,7 +15,7 @@ export function TimelineView({ cycle }: { cycle: Cycle }): ReactNode {
   const { t } = useTranslation();
   const currentDate = useCurrentDate();
   const items = useTimelineItems(cycle);
-  const holdsOnlyPeriodStart = items.length === 1;
+  const hasOnlyPeriodStart = items.length === 1;
   return (
     <FlatList
       data={items}
@@ -24,7 +24,7 @@ export function TimelineView({ cycle }: { cycle: Cycle }): ReactNode {
       windowSize={5}
       contentContainerStyle={screenStyles.content}
       ListFooterComponent={
-        holdsOnlyPeriodStart ? (
+        hasOnlyPeriodStart ? (
           <EmptyState
             title={t('records.timeline.emptyTitle')}
             message={t('records.timeline.emptyMessage')}

@@ -17,7 +17,7 @@ export function VisitResults({ details }: { details: VisitDetails }): ReactNode 
   const metrics = [
     { label: t('records.timeline.follicles'), value: follicles.length || null },
     { label: t('records.timeline.largest'), value: follicles[0]?.sizeMm ?? null },
-    { label: t('records.timeline.lining'), value: visit.endometriumMm },
+    { label: t('records.timeline.endometrium'), value: visit.endometriumMm },
   ].flatMap(({ label, value }) => (value === null ? [] : { label, text: formatNumber(value) }));
   const pillLabels = [
     ...labValues.map((labValue) => `${labValue.name} ${formatLabValue(labValue)}`),

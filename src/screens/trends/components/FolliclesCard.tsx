@@ -4,7 +4,7 @@ import { AppText } from '@components/ui/AppText';
 import { Card } from '@components/ui/Card';
 import { SectionTitle } from '@components/ui/SectionTitle';
 import { getCycleTitle } from '@i18n/cycleText';
-import { buildDayAxis, spreadFollicles } from '../chartLayout';
+import { buildDayAxis, offsetFollicles } from '../chartLayout';
 import { listDailyMaxima, type FolliclePoint, type Trend } from '../trendSeries';
 import { getFollicleChartSummary } from '../trendText';
 import { CycleDayChart } from './CycleDayChart';
@@ -14,7 +14,7 @@ export function FolliclesCard({ trend }: { trend: Trend<FolliclePoint> }): React
   const { t } = useTranslation();
   const { points, overlay } = trend;
   const axis = buildDayAxis(points, overlay?.points ?? []);
-  const dots = spreadFollicles(points, axis);
+  const dots = offsetFollicles(points, axis);
   return (
     <Card>
       <SectionTitle isInCard title={t('trends.follicles')} caption={t('trends.follicleLegend')} />

@@ -31,7 +31,7 @@ export function LabValuesCard({ control, history }: LabValuesCardProps): ReactNo
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const labValues = useRecords('labValue');
   const units = useMemo(() => collectSuggestions(labValues, ({ unit }) => unit), [labValues]);
-  const offeredTests = listKnownTests(history).filter(
+  const addableTests = listKnownTests(history).filter(
     (test) => !rows.some((row) => getLabKey(row.name) === getLabKey(test.name)),
   );
 
@@ -57,7 +57,7 @@ export function LabValuesCard({ control, history }: LabValuesCardProps): ReactNo
         />
       ))}
       <ChipRow>
-        {offeredTests.map((test) => (
+        {addableTests.map((test) => (
           <Chip
             key={test.name}
             variant="dashed"

@@ -13,7 +13,7 @@ import type { VisitDetails } from '@domain/visits';
 import { useCurrentDate } from '@hooks/useNow';
 import { createCostFormValues } from '@screens/costs/costForm';
 import { createSemenAnalysisRow } from '../resultSchemas';
-import { getCostPlacement } from '../visitChanges';
+import { getCostDateAndCycle } from '../visitChanges';
 import type { VisitFormControl } from '../visitForm';
 import type { VisitHistory } from '../visitHistory';
 import { SemenAnalysisCard } from './SemenAnalysisCard';
@@ -23,7 +23,7 @@ interface OptionalSectionsProps {
   control: VisitFormControl;
   history: VisitHistory;
   stored: VisitDetails | undefined;
-  offersSemenAnalysis: boolean;
+  canAddSemenAnalysis: boolean;
 }
 
 /** The semen analysis and the costs, each of which is a button until it has a row. */
@@ -31,7 +31,7 @@ export function OptionalSections({
   control,
   history,
   stored,
-  offersSemenAnalysis,
+  canAddSemenAnalysis,
 }: OptionalSectionsProps): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
@@ -86,9 +86,9 @@ export function OptionalSections({
               key={id}
               control={control}
               index={index}
-              paymentDate={getCostPlacement(id, stored, history.position).date}
+              paymentDate={getCostDateAndCycle(id, stored, history.position).date}
               isNew={!storedIds.includes(id)}
-              asksRecipient={analyses.fields.length > 0}
+              showsRecipientField={analyses.fields.length > 0}
               onRemove={() =>
                 void removeRow(id, t('visits.costs.removeTitle'), () => costs.remove(index))
               }
@@ -97,7 +97,7 @@ export function OptionalSections({
         </Card>
       )}
       <HStack gap="sm" wrap>
-        {offersSemenAnalysis && analyses.fields.length === 0 && (
+        {canAddSemenAnalysis && analyses.fields.length === 0 && (
           <Button
             variant="tinted"
             icon={Plus}

@@ -6,7 +6,7 @@ import { TextField } from '@components/form/TextField';
 import { Card } from '@components/ui/Card';
 import { IconButton } from '@components/ui/IconButton';
 import { SectionTitle } from '@components/ui/SectionTitle';
-import { SEMEN_FIELDS } from '@domain/visits';
+import { SEMEN_FIELDS, type SemenField } from '@domain/visits';
 import type { VisitFormControl } from '../visitForm';
 import { getPreviousValueHint, type VisitHistory } from '../visitHistory';
 
@@ -25,6 +25,17 @@ export function SemenAnalysisCard({
 }: SemenAnalysisCardProps): ReactNode {
   const { t } = useTranslation();
   const title = t('visits.semen.title');
+
+  function getHint(field: SemenField): string | undefined {
+    const previousValueHint = getPreviousValueHint(history, ({ semenAnalyses }) =>
+      toNumberText(semenAnalyses[0]?.[field] ?? null),
+    );
+    // Japanese clinics also report the concentration in units of 10,000 per mL.
+    const unitHint =
+      field === 'concentrationMPerMl' ? t('visits.semen.concentrationHint') : undefined;
+    return previousValueHint ?? unitHint;
+  }
+
   return (
     <Card>
       <SectionTitle
@@ -45,9 +56,7 @@ export function SemenAnalysisCard({
           control={control}
           name={`semenAnalyses.${index}.${field}`}
           label={t(`visits.semen.fields.${field}`)}
-          hint={getPreviousValueHint(history, ({ semenAnalyses }) =>
-            toNumberText(semenAnalyses[0]?.[field] ?? null),
-          )}
+          hint={getHint(field)}
           unit={t(`visits.semen.units.${field}`)}
           inputMode="decimal"
           isInline

@@ -53,7 +53,7 @@ export function UltrasoundCard({ control, history }: UltrasoundCardProps): React
       <TextField
         control={control}
         name="endometriumMm"
-        label={t('visits.ultrasound.lining')}
+        label={t('visits.ultrasound.endometrium')}
         hint={getPreviousValueHint(history, ({ visit }) => toNumberText(visit.endometriumMm))}
         unit={t('visits.millimetres')}
         inputMode="decimal"

@@ -22,7 +22,7 @@ interface VisitCostFieldsProps {
   paymentDate: string;
   isNew: boolean;
   /** True when the visit may have treated either member. */
-  asksRecipient: boolean;
+  showsRecipientField: boolean;
   onRemove: () => void;
 }
 
@@ -31,7 +31,7 @@ export function VisitCostFields({
   index,
   paymentDate,
   isNew,
-  asksRecipient,
+  showsRecipientField,
   onRemove,
 }: VisitCostFieldsProps): ReactNode {
   const { t } = useTranslation();
@@ -63,7 +63,7 @@ export function VisitCostFields({
         placeholder={getDefaultPayee(category, clinic) || t('costs.payeePlaceholder')}
         suggestions={payees}
       />
-      {asksRecipient && (
+      {showsRecipientField && (
         <RoleField control={control} name={`${path}.recipientRole`} label={t('costs.recipient')} />
       )}
       <HStack style={styles.footer}>

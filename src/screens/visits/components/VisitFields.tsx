@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateAndTimeFields } from '@components/form/DateAndTimeFields';
@@ -11,8 +11,11 @@ import { VISIT_PURPOSES } from '@domain/visits';
 import { useRecords } from '@hooks/queries/useRecords';
 import type { VisitFormControl } from '../visitForm';
 
-/** When, where and why: all that an appointment needs. */
-export function VisitFields({ control }: { control: VisitFormControl }): ReactNode {
+/** The fields that an appointment needs. `children` are shown under the date. */
+export function VisitFields({
+  control,
+  children,
+}: PropsWithChildren<{ control: VisitFormControl }>): ReactNode {
   const { t } = useTranslation();
   const visits = useRecords('visit');
   const clinics = useMemo(() => collectSuggestions(visits, (visit) => visit.clinic), [visits]);
@@ -21,6 +24,7 @@ export function VisitFields({ control }: { control: VisitFormControl }): ReactNo
   return (
     <>
       <DateAndTimeFields control={control} name="date" timeName="time" label={t('common.date')} />
+      {children}
       <TextField
         control={control}
         name="clinic"
