@@ -97,11 +97,25 @@ test('the embryos and a transfer', async ({ openPhone, capture, t }) => {
   await pressTab(phone, t('common.tabs.Calendar'));
   await pressButton(phone, new RegExp(`^${t('embryos.transfer.title')}`));
   await capture(phone, 'transfer-editor');
+  await pressText(phone, t('embryos.transfer.undo'));
+  await capture(phone, 'transfer-undo');
+  await pressButton(phone, t('common.cancel'));
 
   await pressButton(phone, t('common.back'));
   await pressTab(phone, t('common.tabs.Records'));
   await pressTab(phone, t('embryos.title'));
   await capture(phone, 'embryos');
+});
+
+test('a transfer dated before its retrieval', async ({ openPhone, capture, t }) => {
+  const account = await createAccountAfterTransfer();
+  const phone = await openPhone(account, { now: '2026-12-01T09:00:00+09:00' });
+  await pressTab(phone, t('common.tabs.Records'));
+  await pressTab(phone, t('embryos.title'));
+  await pressButton(phone, t('embryos.transfer.start'));
+  await phone.getByRole('checkbox').first().click();
+  await pressButton(phone, t('embryos.transfer.save'));
+  await capture(phone, 'transfer-editor-error');
 });
 
 test('a pregnancy test', async ({ openPhone, capture, t }) => {
@@ -112,6 +126,8 @@ test('a pregnancy test', async ({ openPhone, capture, t }) => {
   await pressTab(phone, t('common.tabs.Calendar'));
   await pressText(phone, t('pregnancyTests.titles.blood'));
   await capture(phone, 'pregnancy-test-blood');
+  await fillField(phone, t('pregnancyTests.hcg'), '<0.5');
+  await capture(phone, 'pregnancy-test-below-limit');
   await chooseOption(phone, t('pregnancyTests.kinds.ultrasound'));
   await capture(phone, 'pregnancy-test-ultrasound');
   await chooseOption(phone, t('pregnancyTests.kinds.urine'));

@@ -81,6 +81,9 @@ test('Records with nothing in it', async ({ openPhone, capture, t }) => {
   await capture(phone, 'records-timeline-empty');
   await pressTab(phone, t('records.views.trends'));
   await capture(phone, 'records-trends-empty');
+  await pressTab(phone, t('records.views.embryos'));
+  await capture(phone, 'embryos-empty');
+  await pressTab(phone, t('records.views.trends'));
   await pressText(phone, t('trends.comparison.title'));
   await capture(phone, 'records-comparison-one-cycle');
   await pressButton(phone, t('common.back'));
@@ -105,6 +108,33 @@ test('Compare cycles with 30 cycles', async ({ openPhone, capture, t }) => {
   await capture(phone, 'records-trends-one-visit');
   await pressText(phone, t('trends.comparison.title'));
   await capture(phone, 'records-comparison-30-cycles');
+});
+
+test('a new visit on a date that has one, offline', async ({
+  openPhone,
+  demoCouple,
+  capture,
+  t,
+}) => {
+  const phone = await openPhone(demoCouple.partner);
+  await pressTab(phone, t('common.tabs.Records'));
+  await pressButton(phone, t('records.add.title'));
+  await pressText(phone, t('records.add.visitDetail'));
+  await capture(phone, 'visit-editor-same-day');
+
+  await phone.context().setOffline(true);
+  await fillField(phone, t('visits.clinic'), 'Higashi-Shinjuku Reproductive Medicine Centre');
+  await pressButton(phone, t('visits.addNamed', { name: 'hCG' }));
+  await fillField(phone, 'hCG', '12,480.5');
+  await capture(phone, 'visit-editor-long-value');
+  await fillField(
+    phone,
+    t('common.note'),
+    'Bring the consent form and both insurance cards. '.repeat(4),
+  );
+  await pressButton(phone, t('visits.save'));
+  await scrollToText(phone, 'Higashi-Shinjuku Reproductive Medicine Centre', 'start');
+  await capture(phone, 'records-timeline-offline');
 });
 
 test('an appointment', async ({ openPhone, demoCouple, capture, t }) => {
