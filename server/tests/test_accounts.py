@@ -75,7 +75,7 @@ def test_sync_does_not_report_a_revoked_session_as_a_deleted_account(patient):
 
 
 @pytest.mark.parametrize("is_patient_leaving", [True, False])
-def test_remaining_member_keeps_everything_and_is_the_patient(patient, partner, is_patient_leaving):
+def test_remaining_member_keeps_the_records(patient, partner, is_patient_leaving):
     leaving, remaining = (patient, partner) if is_patient_leaving else (partner, patient)
     leaving.save_one_of_each_type()
     records_before = remaining.get_records()
@@ -83,8 +83,16 @@ def test_remaining_member_keeps_everything_and_is_the_patient(patient, partner, 
     leaving.request("DELETE", "/account")
 
     assert remaining.get_records() == records_before
-    assert remaining.get_couple()["patientId"] == remaining.user_id
-    assert len(remaining.get_couple()["members"]) == 1
+
+
+@pytest.mark.parametrize("is_patient_leaving", [True, False])
+def test_remaining_member_is_a_solo_patient(patient, partner, is_patient_leaving):
+    leaving, remaining = (patient, partner) if is_patient_leaving else (partner, patient)
+
+    leaving.request("DELETE", "/account")
+
+    couple = remaining.get_couple()
+    assert (couple["patientId"], len(couple["members"])) == (remaining.user_id, 1)
 
 
 def test_deleting_the_last_member_leaves_only_ids_and_ip_counters(

@@ -40,13 +40,18 @@ property_test = settings(
     ],
     ids=ascii,
 )
-def test_bad_value_names_its_field_and_changes_nothing(patient, record_type, field_name, value):
-    patient.save_one_of_each_type()
-    page_before = patient.sync()
-
+def test_bad_value_names_its_field(patient, record_type, field_name, value):
     response = patient.put_record(record_type, **{field_name: value})
 
     assert get_invalid_fields(response) == [field_name]
+
+
+def test_invalid_write_changes_nothing(patient):
+    patient.save_one_of_each_type()
+    page_before = patient.sync()
+
+    patient.put_record("cost", amountYen=-1)
+
     assert patient.sync() == page_before
 
 

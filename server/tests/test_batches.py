@@ -89,7 +89,8 @@ def test_batch_of_one_type_costs_four_statements(patient, services):
     statements = []
 
     def record_statement(_connection, _cursor, statement, *_):
-        statements.append(statement)
+        if not statement.startswith("PREPARE"):  # Once for each connection.
+            statements.append(statement)
 
     event.listen(services.engine, "before_cursor_execute", record_statement)
     patient.save_events(500)

@@ -9,11 +9,19 @@ from tomoni.invites.codes import normalize_invite_code
 NOT_FOUND = (404, "invite_not_found")
 
 
-def test_invite_has_a_code_a_link_and_72_hours(patient):
+def test_invite_link_ends_with_its_code(patient):
     invite = patient.request("POST", "/invites", json={"inviterRole": "patient"}).json
 
-    assert re.fullmatch("[A-Z2-9]{8}", invite["code"])
     assert invite["url"] == f"https://tomoni.example.com/join/{invite['code']}"
+
+
+def test_invite_code_is_eight_letters_or_digits(patient):
+    assert re.fullmatch("[A-Z2-9]{8}", patient.create_invite())
+
+
+def test_invite_lasts_72_hours(patient):
+    invite = patient.request("POST", "/invites", json={"inviterRole": "patient"}).json
+
     assert invite["expiresAt"] == "2025-03-18T12:00:00.000Z"
 
 

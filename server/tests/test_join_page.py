@@ -24,9 +24,12 @@ def test_page_does_not_reveal_whether_the_invite_exists(client, patient):
     assert client.get(f"/join/{code}").data == open_invite_page.data
 
 
-def test_malformed_code_is_explained_and_not_echoed(client):
+def test_malformed_code_is_explained(client):
     response = client.get("/join/<script>")
 
     assert response.status_code == 404
     assert "This link is incomplete" in response.text
-    assert "script" not in response.text
+
+
+def test_malformed_code_is_not_echoed(client):
+    assert "script" not in client.get("/join/<script>").text

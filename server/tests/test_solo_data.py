@@ -89,6 +89,14 @@ def test_records_renamed_around_a_tombstone_keep_their_links(inviter, invitee):
     records = {record["recordType"]: record for record in inviter.sync()["records"]}
     assert records["claim"]["costIds"] == [records["cost"]["id"]]
     assert records["cost"]["visitId"] == records["visit"]["id"]
+
+
+def test_renamed_dose_log_starts_with_its_plans_new_id(inviter, invitee):
+    inviter.delete_record("doseLog")
+
+    invitee.join(inviter.create_invite(), "bring")
+
+    records = {record["recordType"]: record for record in inviter.sync()["records"]}
     assert records["doseLog"]["id"] == f"{records['medicationPlan']['id']}:2025-03-03:evening"
     assert records["doseLog"]["id"] != inviter.sync()["tombstones"][0]["id"]
 

@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from datetime import datetime
 from select import POLLIN
 from typing import Any, ClassVar, NewType, get_args
@@ -5,19 +6,23 @@ from typing import Any, ClassVar, NewType, get_args
 import psycopg2.extensions
 from gevent.monkey import get_original
 from sqlalchemy import (
+    ARRAY,
     CheckConstraint,
+    ColumnElement,
     DateTime,
     Double,
     Engine,
     MetaData,
     Text,
     Uuid,
+    any_,
     create_engine,
     event,
+    literal,
     make_url,
 )
 from sqlalchemy.exc import InvalidatePoolError
-from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.orm import DeclarativeBase, QueryableAttribute
 
 UserId = NewType("UserId", str)
 CoupleId = NewType("CoupleId", str)
@@ -54,6 +59,13 @@ def check_one_of(column_name: str, literal_type: object) -> CheckConstraint:
 
 def check_range(column_name: str, minimum: int, maximum: int) -> CheckConstraint:
     return CheckConstraint(f"{column_name} BETWEEN {minimum} AND {maximum}", name=column_name)
+
+
+def is_any_of(
+    column: QueryableAttribute[Any] | ColumnElement[Any], values: Iterable[object]
+) -> ColumnElement[bool]:
+    """Like `column.in_(values)`, but with one array parameter, which is faster for a long list."""
+    return column == any_(literal(list(values), ARRAY(column.type)))
 
 
 def create_database_engine(database_url: str) -> Engine:

@@ -12,7 +12,7 @@ from sqlalchemy.exc import SQLAlchemyError
 from tomoni.auth.caller import load_caller
 from tomoni.auth.models import Session
 from tomoni.auth.tokens import decode_token
-from tomoni.database import SessionId, UserId
+from tomoni.database import SessionId, UserId, is_any_of
 from tomoni.errors import ApiError, ErrorCode
 from tomoni.events.listener import NotificationListener
 from tomoni.events.publishing import CHANGE_CHANNEL, REVOCATION_CHANNEL, parse_change_payload
@@ -111,7 +111,7 @@ class SocketHub:
         connected_ids = set(self._session_ids_by_socket_id.values())
         with self._services.engine.connect() as connection:
             valid_ids = set(
-                connection.scalars(select(Session.id).where(Session.id.in_(connected_ids)))
+                connection.scalars(select(Session.id).where(is_any_of(Session.id, connected_ids)))
             )
         for session_id in connected_ids - valid_ids:
             self._disconnect_session(session_id)

@@ -6,7 +6,7 @@ from collections.abc import Collection
 from sqlalchemy import ARRAY, Connection, Text, any_, delete, insert, literal, select, update
 
 from tomoni.couples.membership import CoupleState
-from tomoni.database import CoupleId
+from tomoni.database import CoupleId, is_any_of
 from tomoni.records.models import Tombstone
 from tomoni.records.registry import RecordKey, RecordType, Reference
 from tomoni.records.versions import Version
@@ -23,7 +23,7 @@ def load_descendants(
         children = connection.execute(
             select(model.id, model.revision, model.updated_at, model.updated_by).where(
                 model.couple_id == couple_id,
-                reference.column == any_(literal(parent_ids, ARRAY(Text))),
+                is_any_of(reference.column, parent_ids),
             )
         ).all()
         for child in children:
@@ -50,7 +50,7 @@ def insert_tombstones(
     connection.execute(insert(Tombstone), tombstones)
 
 
-def erase_records(
+def delete_records(
     connection: Connection, couple: CoupleState, root: RecordKey, keys: Collection[RecordKey]
 ) -> dict[RecordKey, int]:
     """Delete `root`, and return the new revision of each record that lost a link.

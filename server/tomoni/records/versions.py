@@ -2,11 +2,11 @@
 
 from collections.abc import Set
 from datetime import datetime
-from typing import Any, NamedTuple
+from functools import cache
+from typing import NamedTuple
 
 from sqlalchemy import (
     ARRAY,
-    CompoundSelect,
     Connection,
     Text,
     any_,
@@ -20,7 +20,11 @@ from sqlalchemy import (
 from tomoni.database import CoupleId, UserId
 from tomoni.prepared_statements import PreparedStatement
 from tomoni.records.models import Tombstone
-from tomoni.records.registry import RECORD_TYPES, RECORD_TYPES_BY_NAME, RecordKey
+from tomoni.records.registry import RECORD_TYPES, RECORD_TYPES_BY_NAME, RecordKey, RecordType
+
+# Most writes involve one type and its parent's. Larger sets share one query of every table, which
+# bounds the number of statements that a connection keeps prepared.
+MAX_SELECTED_TYPE_COUNT = 2
 
 
 class Version(NamedTuple):
@@ -42,7 +46,8 @@ class KnownRecords(NamedTuple):
     deleted_keys: set[RecordKey]
 
 
-def _build_query() -> CompoundSelect[*tuple[Any, ...]]:
+@cache
+def _prepare_query(record_types: frozenset[RecordType]) -> PreparedStatement:
     couple_id = bindparam("couple_id", type_=Tombstone.couple_id.type)
     any_id = any_(bindparam("ids", type_=ARRAY(Text)))
     records = [
@@ -53,24 +58,24 @@ def _build_query() -> CompoundSelect[*tuple[Any, ...]]:
             model.updated_at,
             model.updated_by,
         ).where(model.couple_id == couple_id, model.id == any_id)
-        for record_type in RECORD_TYPES
+        for record_type in record_types
         for model in [record_type.model]
     ]
     tombstones = select(
         Tombstone.record_type, Tombstone.id, Tombstone.revision, null(), null()
     ).where(Tombstone.couple_id == couple_id, Tombstone.id == any_id)
-    return union_all(*records, tombstones)
-
-
-_SELECT_VERSIONS = PreparedStatement(_build_query())
+    return PreparedStatement(union_all(*records, tombstones))
 
 
 def load_known_records(
     connection: Connection, couple_id: CoupleId, keys: Set[RecordKey]
 ) -> KnownRecords:
     """Load the state of `keys`, of any types, in one query."""
+    record_types = frozenset(key.record_type for key in keys)
+    if len(record_types) > MAX_SELECTED_TYPE_COUNT:
+        record_types = frozenset(RECORD_TYPES)
     parameters = {"couple_id": couple_id, "ids": [key.id for key in keys]}
-    rows = _SELECT_VERSIONS.execute(connection, parameters)
+    rows = _prepare_query(record_types).execute(connection, parameters)
     known = KnownRecords({}, set())
     for type_name, record_id, revision, updated_at, updated_by in rows:
         key = RecordKey(RECORD_TYPES_BY_NAME[type_name], record_id)

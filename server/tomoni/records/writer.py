@@ -13,7 +13,7 @@ from tomoni.auth.caller import Caller
 from tomoni.errors import ApiError, ErrorCode
 from tomoni.records.active_cycle import close_active_cycle, is_cycle_activation
 from tomoni.records.counters import ensure_capacity, save_counters
-from tomoni.records.deleting import erase_records, insert_tombstones, load_descendants
+from tomoni.records.deleting import delete_records, insert_tombstones, load_descendants
 from tomoni.records.json_column import load_record_json
 from tomoni.records.mutations import Deletion, Mutation, Upsert
 from tomoni.records.receipts import delete_receipts, insert_receipts
@@ -179,7 +179,7 @@ class _Writer:
             version.supersedes(deletion.updated_at, self._user_id) for version in versions.values()
         ):
             raise self._build_stale_error(root)
-        self._track_revisions(erase_records(self._connection, self._couple, root, versions.keys()))
+        self._track_revisions(delete_records(self._connection, self._couple, root, versions.keys()))
         for key in versions:
             self._versions.pop(key, None)
             self._deleted_keys.add(key)

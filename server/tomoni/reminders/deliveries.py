@@ -5,10 +5,11 @@ from concurrent.futures import Executor, ThreadPoolExecutor
 from datetime import datetime, timedelta
 from itertools import compress
 
-from sqlalchemy import Connection, delete, func, select, update
+from sqlalchemy import ARRAY, Connection, delete, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from tomoni.accounts.models import User
+from tomoni.database import is_any_of
 from tomoni.push import PushError, PushSender
 from tomoni.reminders.due_pushes import MAX_DOSE_AGE, DeliveryKey, DuePush, list_due_pushes
 from tomoni.reminders.messages import build_message
@@ -57,16 +58,17 @@ def _enqueue_due_pushes(connection: Connection, now: datetime) -> None:
     )
     new_keys = {push.key for push in list_due_pushes(connection, now)}
     new_keys -= {DeliveryKey._make(row) for row in known_keys}
-    if new_keys:
-        connection.execute(
-            # With RETURNING, SQLAlchemy inserts many rows a statement.
-            insert(PushDelivery).on_conflict_do_nothing().returning(PushDelivery.id),
-            # Sorted, so that two workers that insert the same keys cannot deadlock.
-            [
-                {**key._asdict(), "failure_count": 0, "next_attempt_at": now}
-                for key in sorted(new_keys)
-            ],
-        )
+    if not new_keys:
+        return
+    # Sorted, so that two workers that insert the same keys cannot deadlock.
+    values_by_column = zip(_KEY_COLUMNS, zip(*sorted(new_keys), strict=True), strict=True)
+    key_arrays = [literal(list(values), ARRAY(column.type)) for column, values in values_by_column]
+    rows = select(*map(func.unnest, key_arrays), literal(0), literal(now))
+    connection.execute(
+        insert(PushDelivery)
+        .from_select([*DeliveryKey._fields, "failure_count", "next_attempt_at"], rows)
+        .on_conflict_do_nothing()
+    )
 
 
 def _claim_deliveries(connection: Connection, ready_at: datetime) -> dict[DeliveryKey, int]:
@@ -89,7 +91,9 @@ def _attempt_deliveries(
 ) -> None:
     now = services.clock()
     recipient_ids = {key.recipient_id for key in ids_by_key}
-    couple_ids = connection.scalars(select(User.couple_id).where(User.id.in_(recipient_ids))).all()
+    couple_ids = connection.scalars(
+        select(User.couple_id).where(is_any_of(User.id, recipient_ids))
+    ).all()
     pushes_by_id = {
         ids_by_key[push.key]: push
         for push in list_due_pushes(connection, now, couple_ids)
@@ -105,15 +109,15 @@ def _attempt_deliveries(
     obsolete_ids = set(ids_by_key.values()) - pushes_by_id.keys()
 
     connection.execute(
-        update(PushDelivery).where(PushDelivery.id.in_(sent_ids)).values(sent_at=now)
+        update(PushDelivery).where(is_any_of(PushDelivery.id, sent_ids)).values(sent_at=now)
     )
     connection.execute(
         update(PushDelivery)
-        .where(PushDelivery.id.in_(failed_ids))
+        .where(is_any_of(PushDelivery.id, failed_ids))
         .values(failure_count=PushDelivery.failure_count + 1, next_attempt_at=now + _RETRY_DELAY)
     )
     # A push that becomes due again, as after an undo, is enqueued anew.
-    connection.execute(delete(PushDelivery).where(PushDelivery.id.in_(obsolete_ids)))
+    connection.execute(delete(PushDelivery).where(is_any_of(PushDelivery.id, obsolete_ids)))
 
 
 def _send_push(push_sender: PushSender, push: DuePush, tokens: list[str]) -> bool:

@@ -9,7 +9,7 @@ from sqlalchemy.orm import aliased
 
 from tomoni.accounts.models import User
 from tomoni.couples.models import Couple
-from tomoni.database import CoupleId, UserId
+from tomoni.database import CoupleId, UserId, is_any_of
 from tomoni.records.types.medication_plan import MedicationPlan
 from tomoni.records.types.medication_schedule import MedicationSchedule
 from tomoni.reminders.doses import Schedule
@@ -89,7 +89,7 @@ def load_plans(
 ) -> dict[PlanContext, list[Schedule]]:
     query = _SELECT_SCHEDULES
     if couple_ids is not None:
-        query = query.where(Couple.id.in_(couple_ids))
+        query = query.where(is_any_of(Couple.id, couple_ids))
     cutoff = now - ENDED_PLAN_MARGIN
     rows = connection.execute(query, {"now": now, "cutoff": cutoff, "cutoff_date": cutoff.date()})
 

@@ -5,7 +5,7 @@ from sqlalchemy import Connection, delete, insert, or_, select
 
 from tomoni.auth.caller import lock_caller_couple
 from tomoni.auth.models import Session
-from tomoni.database import SessionId, UserId
+from tomoni.database import SessionId, UserId, is_any_of
 from tomoni.reminders.models import PushToken
 from tomoni.services import Services
 
@@ -29,7 +29,7 @@ def load_push_tokens(
     for user_id, token in connection.execute(
         select(Session.user_id, PushToken.token)
         .join_from(PushToken, Session)
-        .where(Session.user_id.in_(user_ids), Session.expires_at > now)
+        .where(is_any_of(Session.user_id, user_ids), Session.expires_at > now)
     ):
         tokens_by_user[user_id].append(token)
     return tokens_by_user

@@ -9,8 +9,8 @@ from typing import Any
 
 from sqlalchemy import (
     ColumnElement,
-    CompoundSelect,
     Connection,
+    Select,
     Text,
     and_,
     bindparam,
@@ -33,6 +33,8 @@ PAGE_SIZE = 1000
 
 @dataclass(frozen=True)
 class Changes:
+    """Each string holds one or more JSON objects, joined by commas."""
+
     record_jsons: list[str]
     tombstone_jsons: list[str]
     revision: int
@@ -47,8 +49,8 @@ def _is_in_range(model: type[RecordModel | Tombstone]) -> ColumnElement[bool]:
     )
 
 
-def _build_query() -> CompoundSelect[*tuple[Any, ...]]:
-    """Select `(json, is_tombstone)` of each change in a range of revisions."""
+def _build_query() -> Select[*tuple[Any, ...]]:
+    """Select the count and the joined JSON of the records, and of the tombstones, in a range."""
     records = [
         select(JSON_COLUMN, false().label("is_tombstone")).where(_is_in_range(record_type.model))
         for record_type in RECORD_TYPES
@@ -59,7 +61,13 @@ def _build_query() -> CompoundSelect[*tuple[Any, ...]]:
         .subquery()
     )
     tombstone_json = cast(func.row_to_json(tombstones.table_valued()), Text)
-    return union_all(*records, select(tombstone_json, true()))
+    changes = union_all(*records, select(tombstone_json, true())).subquery()
+    joined_json = func.string_agg(changes.c.json, ",")
+    return select(
+        func.count().label("change_count"),
+        joined_json.filter(~changes.c.is_tombstone).label("records_json"),
+        joined_json.filter(changes.c.is_tombstone).label("tombstones_json"),
+    )
 
 
 _SELECT_CHANGES = PreparedStatement(_build_query())
@@ -79,11 +87,12 @@ def load_changes(
     row_count = 0
     while revision < head_revision and row_count < PAGE_SIZE // 2:
         until = min(revision + PAGE_SIZE - row_count, head_revision)
-        rows = _SELECT_CHANGES.execute(
-            connection, {"couple_id": couple_id, "after": revision, "until": until}
-        ).all()
-        for row_json, is_tombstone in rows:
-            (tombstone_jsons if is_tombstone else record_jsons).append(row_json)
-        row_count += len(rows)
+        parameters = {"couple_id": couple_id, "after": revision, "until": until}
+        result = _SELECT_CHANGES.execute(connection, parameters).one()
+        if result.records_json:
+            record_jsons.append(result.records_json)
+        if result.tombstones_json:
+            tombstone_jsons.append(result.tombstones_json)
+        row_count += result.change_count
         revision = until
     return Changes(record_jsons, tombstone_jsons, revision)
