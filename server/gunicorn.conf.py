@@ -32,7 +32,7 @@ def on_starting(arbiter: Arbiter) -> None:
         handler.setFormatter(RedactingFormatter())
 
 
-def post_worker_init(_worker: Worker) -> None:
+def post_worker_init(worker: Worker) -> None:
     # Imported here, after the worker has applied gevent's patches.
     from psycogreen.gevent import patch_psycopg  # noqa: PLC0415
 
@@ -40,3 +40,4 @@ def post_worker_init(_worker: Worker) -> None:
     # Ctrl-C reaches the whole process group. The arbiter then stops its workers itself, and a
     # second signal would interrupt their exit.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
+    worker.log.info("Worker is ready")

@@ -2,18 +2,17 @@ from contextlib import ExitStack, closing
 
 import pytest
 
-from tests.production.server import ProductionServer, SocketClient
+from dev.production import run_production_server
+from dev.settings import DevSettings
+from dev.socket_client import SocketClient
 from tomoni.clock import get_system_time
 
 
 @pytest.fixture(scope="package")
 def server(config, tmp_path_factory):
-    production_server = ProductionServer(config, tmp_path_factory.mktemp("server") / "server.log")
-    try:
-        production_server.wait_until_ready()
-        yield production_server
-    finally:
-        production_server.stop()
+    log_path = tmp_path_factory.mktemp("server") / "server.log"
+    with run_production_server(config, DevSettings().test_port_base + 3, log_path) as server:
+        yield server
 
 
 @pytest.fixture(autouse=True)
@@ -27,7 +26,7 @@ def open_socket(server, sign_in):
     with ExitStack() as stack:
 
         def open_with_auth(auth):
-            return stack.enter_context(closing(SocketClient(auth)))
+            return stack.enter_context(closing(SocketClient(server.port, auth)))
 
         # An event proves that the listener is up, so its first broadcast cannot reach a test.
         probe = sign_in("Probe")

@@ -10,9 +10,8 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select
 
+from dev.production import TIMEOUT_SECONDS, build_environment, wait_until
 from dev.settings import SERVER_DIRECTORY
-from tests.production.server import build_environment
-from tests.support.concurrency import TIMEOUT_SECONDS, wait_until
 from tests.support.pushes import build_plan, build_schedule, register_push_token, set_pro_until
 from tests.support.records import build_upsert
 from tomoni.push import PushError

@@ -3,7 +3,7 @@
 import pytest
 from sqlalchemy import delete, func, select
 
-from tests.production.server import SocketClient
+from dev.socket_client import SocketClient
 from tests.support.database import simulate_outage
 from tomoni.auth.models import Session
 
@@ -28,7 +28,7 @@ def drain_events(phone, socket_client):
         pytest.param(lambda phone: phone.request("DELETE", "/account"), id="account deletion"),
     ],
 )
-def test_partner_hears_one_event(patient, partner, connect, act):
+def test_partner_receives_one_event(patient, partner, connect, act):
     socket_client = connect(partner)
 
     act(patient)
@@ -36,7 +36,7 @@ def test_partner_hears_one_event(patient, partner, connect, act):
     assert drain_events(partner, socket_client) == [SocketClient.CHANGED]
 
 
-def test_inviter_hears_the_join(patient, outsider, connect):
+def test_inviter_receives_the_join(patient, outsider, connect):
     code = patient.create_invite()
     socket_client = connect(patient)
 
@@ -45,7 +45,7 @@ def test_inviter_hears_the_join(patient, outsider, connect):
     assert socket_client.receive() == SocketClient.CHANGED
 
 
-def test_users_other_phone_hears_a_cancelled_invite(patient, sign_in, connect):
+def test_users_other_phone_receives_a_cancelled_invite(patient, sign_in, connect):
     socket_client = connect(sign_in("Aoi"))
 
     patient.request("DELETE", "/invites")
@@ -53,7 +53,7 @@ def test_users_other_phone_hears_a_cancelled_invite(patient, sign_in, connect):
     assert socket_client.receive() == SocketClient.CHANGED
 
 
-def test_socket_opened_before_joining_hears_the_new_couple(patient, outsider, connect):
+def test_socket_opened_before_joining_receives_the_new_couple(patient, outsider, connect):
     socket_client = connect(outsider)
     outsider.join(patient.create_invite())
     socket_client.receive()
@@ -71,7 +71,7 @@ def test_refused_write_sends_no_event(patient, connect):
     assert drain_events(patient, socket_client) == []
 
 
-def test_outsider_hears_nothing(patient, outsider, connect):
+def test_outsider_receives_no_event(patient, outsider, connect):
     socket_client = connect(outsider)
 
     patient.put_record("cycle")
@@ -79,7 +79,7 @@ def test_outsider_hears_nothing(patient, outsider, connect):
     assert drain_events(outsider, socket_client) == []
 
 
-def test_departed_member_hears_nothing_after_the_unlink(patient, partner, connect):
+def test_departed_member_receives_no_event_after_the_unlink(patient, partner, connect):
     socket_client = connect(partner)
     patient.request("POST", "/couple/unlink")
     socket_client.receive()

@@ -1,19 +1,9 @@
-import time
 from concurrent.futures import ThreadPoolExecutor
 
 from sqlalchemy import text
 
+from dev.production import wait_until
 from tomoni.couples.membership import lock_couples
-
-TIMEOUT_SECONDS = 30
-POLL_INTERVAL_SECONDS = 0.01
-
-
-def wait_until(condition):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not condition():
-        assert time.monotonic() < deadline, f"Timed out after {TIMEOUT_SECONDS} s"
-        time.sleep(POLL_INTERVAL_SECONDS)
 
 
 def run_concurrently(*functions):
