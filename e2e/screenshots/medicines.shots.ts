@@ -4,6 +4,7 @@ import {
   chooseOption,
   fillField,
   getText,
+  pickDateTime,
   pressButton,
   pressTab,
   pressText,
@@ -77,6 +78,57 @@ test('overdue doses, abroad', async ({ openPhone, capture, t }) => {
   await pressButton(phone, t('medicines.dose.markDone'));
   await pressText(phone, t('medicines.dose.correct'));
   await capture(phone, 'medicines-dose-correction');
+});
+
+test('a plan that both partners changed', async ({ openPhone, capture, t }) => {
+  const { patient, partner } = await TestAccount.createCouple();
+  await patient.writeRecords([
+    buildCycle({ id: 'cycle-1' }),
+    buildMedicationPlan({ id: 'plan-1' }),
+    buildMedicationSchedule(),
+  ]);
+  await patient.writeRecords([
+    buildMedicationSchedule({ effectiveAt: '2027-01-11T01:00:00.000Z', dose: '75 IU' }),
+  ]);
+  await partner.writeRecords([
+    buildMedicationSchedule({
+      effectiveAt: '2027-01-11T02:00:00.000Z',
+      times: [{ id: 'time-1', time: '22:00' }],
+    }),
+  ]);
+  const phone = await openPhone(patient, { now: '2027-01-11T12:00:00+09:00' });
+  await pressTab(phone, t('common.tabs.Medicines'));
+  await getText(phone, t('medicines.agenda.upcoming')).waitFor();
+  await capture(phone, 'medicines-conflict');
+
+  await phone.context().setOffline(true);
+  await phone.clock.setFixedTime('2027-01-11T22:05:00+09:00');
+  await phone.getByRole('checkbox').last().click();
+  await phone.getByRole('checkbox', { checked: true }).last().waitFor();
+  await capture(phone, 'medicines-offline');
+  await phone
+    .getByRole('button', { name: /Gonal-f.*150 IU (every day at|毎日)/ })
+    .last()
+    .click();
+  await getText(phone, t('medicines.plan.changes')).waitFor();
+  await capture(phone, 'medicines-plan-conflict');
+});
+
+test('a trigger shot after midnight', async ({ openPhone, capture, t }) => {
+  const account = await TestAccount.create('Aoi');
+  await account.writeRecords([buildCycle()]);
+  const phone = await openPhone(account, { now: '2027-01-11T11:00:00+09:00' });
+  await pressTab(phone, t('common.tabs.Medicines'));
+  await pressButton(phone, t('medicines.add'));
+  await fillField(phone, t('medicines.editor.name'), 'Ovidrel');
+  await chooseOption(phone, t('medicines.types.injection_syringe'));
+  await chooseOption(phone, t('medicines.editor.repeats.once'));
+  await pickDateTime(phone, t('common.time'), '00:30');
+  await scrollToText(phone, t('medicines.editor.when'));
+  await capture(phone, 'medicines-editor-once');
+  await pressButton(phone, t('medicines.editor.save'));
+  await getText(phone, t('medicines.editor.passed.title')).waitFor();
+  await capture(phone, 'medicines-editor-passed');
 });
 
 test('a first medicine', async ({ openPhone, capture, t }) => {

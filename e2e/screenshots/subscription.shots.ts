@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { NOTIFICATION_STORAGE_KEY } from '../../dev/preview/services/notificationState';
+import { PURCHASE_OUTCOME_STORAGE_KEY } from '../../dev/preview/services/purchaseOutcome';
 import { getText, pressButton, pressText } from '../support/actions';
 import { TestAccount } from '../support/TestAccount';
 import { test } from './fixtures';
@@ -24,6 +25,20 @@ test('Subscription', async ({ openPhone, capture, t }) => {
   await getText(phone, t('subscription.restore')).waitFor({ state: 'hidden' });
   await capture(phone, 'subscription-active');
 });
+
+for (const outcome of ['pending', 'unavailable'] as const) {
+  test(`Subscription, purchase ${outcome}`, async ({ openPhone, capture, t }) => {
+    const phone = await openPhone((await TestAccount.createCouple()).patient);
+    await openSubscription(phone, t);
+    await phone.evaluate(({ key, value }) => localStorage.setItem(key, value), {
+      key: PURCHASE_OUTCOME_STORAGE_KEY,
+      value: outcome,
+    });
+    await pressButton(phone, t('subscription.purchase'));
+    await getText(phone, t(`subscription.results.${outcome}`)).waitFor();
+    await capture(phone, `subscription-${outcome}`);
+  });
+}
 
 test('Subscription, solo and offline', async ({ openPhone, capture, t }) => {
   const phone = await openPhone(await TestAccount.create('Aoi'));

@@ -5,5 +5,6 @@ export const queryKeys = {
   invitePreview: (code: string | null) => ['invitePreview', code] as const,
   notificationPermissions: ['notificationPermissions'] as const,
   pushToken: ['pushToken'] as const,
+  seenScheduleConflicts: ['seenScheduleConflicts'] as const,
   reminderFailure: ['reminderFailure'] as const,
 };

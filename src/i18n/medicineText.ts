@@ -1,5 +1,6 @@
 import { sortBy } from '@domain/collections';
 import { NIGHT_END_TIME } from '@domain/doses/doseAgenda';
+import { isLoggedLate } from '@domain/doses/doseLogs';
 import type { Dose } from '@domain/doses/listDoses';
 import { isOnce, isStop, type Regimen } from '@domain/doses/schedules';
 import { toEpochDay, toWallClock } from '@domain/doses/zonedTime';
@@ -48,12 +49,8 @@ export function getDoseTimeText({ scheduledAt, plan }: TimedDose, timeZone: stri
   if (!isInOtherZone({ scheduledAt, plan }, timeZone)) {
     return time;
   }
-  const city = plan.timeZone.replace(/.*\//, '').replace(/_/g, ' ');
   return i18n.t('medicines.time.withLocal', {
-    time:
-      plan.timeZone === 'Asia/Tokyo'
-        ? i18n.t('medicines.time.japan', { time })
-        : i18n.t('medicines.time.zoned', { time, city }),
+    time: i18n.t('medicines.time.zoned', { time, zone: getZoneName(plan.timeZone) }),
     localTime: formatTime(toWallClock(scheduledAt, timeZone).time),
   });
 }
@@ -64,25 +61,40 @@ export function getDoseDateTimeText(
   clock: PhoneClock,
   { omitsToday = false } = {},
 ): string {
-  const dayText = getDoseDayText(dose, clock);
-  const timeText = getDoseTimeText(dose, clock.timeZone);
-  return omitsToday && dayText === i18n.t('common.today') ? timeText : `${dayText} ${timeText}`;
+  const time = getDoseTimeText(dose, clock.timeZone);
+  const { date } = toWallClock(dose.scheduledAt, dose.plan.timeZone);
+  // "Today" would depend on the zone.
+  if (isInOtherZone(dose, clock.timeZone)) {
+    return i18n.t('medicines.time.onDate', { date: formatDate(date, 'monthDay'), time });
+  }
+  const dayKey = getRelativeDayKey(dose, clock);
+  if (dayKey) {
+    return omitsToday && dayKey === 'common.today' ? time : `${i18n.t(dayKey)} ${time}`;
+  }
+  const isCurrentYear = date.startsWith(toWallClock(clock.now, clock.timeZone).date.slice(0, 4));
+  return i18n.t('medicines.time.onDate', {
+    date: formatDate(date, isCurrentYear ? 'weekday' : 'full'),
+    time,
+  });
 }
 
-/** A dose in another zone always gets its date, since "today" would depend on the zone. */
-function getDoseDayText(dose: TimedDose, { now, timeZone }: PhoneClock): string {
-  const { date, time } = toWallClock(dose.scheduledAt, dose.plan.timeZone);
-  if (isInOtherZone(dose, timeZone)) {
-    return formatDate(date, 'monthDay');
-  }
+function getRelativeDayKey(
+  { scheduledAt }: TimedDose,
+  { now, timeZone }: PhoneClock,
+): (typeof RELATIVE_DAY_KEYS)[number] | 'medicines.time.tonight' | undefined {
+  const { date, time } = toWallClock(scheduledAt, timeZone);
   const current = toWallClock(now, timeZone);
   const dayOffset = toEpochDay(date) - toEpochDay(current.date);
-  if (time < NIGHT_END_TIME && dayOffset === (current.time < NIGHT_END_TIME ? 0 : 1)) {
-    return i18n.t('medicines.time.tonight');
-  }
-  const key = RELATIVE_DAY_KEYS[dayOffset + 1];
-  const isCurrentYear = date.slice(0, 4) === current.date.slice(0, 4);
-  return key ? i18n.t(key) : formatDate(date, isCurrentYear ? 'weekday' : 'full');
+  const isTonight = time < NIGHT_END_TIME && dayOffset === (current.time < NIGHT_END_TIME ? 0 : 1);
+  return isTonight ? 'medicines.time.tonight' : RELATIVE_DAY_KEYS[dayOffset + 1];
+}
+
+/** For example, "Japan time" or "New York time". */
+export function getZoneName(timeZone: string): string {
+  const city = timeZone.replace(/.*\//, '').replace(/_/g, ' ');
+  return timeZone === 'Asia/Tokyo'
+    ? i18n.t('medicines.time.japanZone')
+    : i18n.t('medicines.time.cityZone', { city });
 }
 
 function isInOtherZone({ scheduledAt, plan }: TimedDose, timeZone: string): boolean {
@@ -101,7 +113,7 @@ export function getDoseChangeText({ previousDose, previousTime }: Dose): string 
 
 /** For example, "Done by Ren at 8:04". The date appears when it is not the dose's own. */
 export function getDoseStateText(
-  { state, doneAt, doneBy, date, plan }: Dose,
+  { state, scheduledAt, doneAt, doneBy, date, plan }: Dose,
   userId: string,
   members: readonly { id: string; displayName: string | null }[],
 ): string {
@@ -115,11 +127,12 @@ export function getDoseStateText(
     logged.date !== date &&
     i18n.t('medicines.dose.timeOnDate', { time, date: formatDate(logged.date, 'monthDay') });
   const values = { state: stateText, time: timeOnDate || time };
+  const logKey = isLoggedLate({ scheduledAt, doneAt }) ? 'lateLog' : 'log';
   if (doneBy === userId) {
-    return i18n.t('medicines.dose.loggedByYou', values);
+    return i18n.t(`medicines.dose.${logKey}.byYou`, values);
   }
   const name = members.find((member) => member.id === doneBy)?.displayName;
   return name
-    ? i18n.t('medicines.dose.loggedBy', { ...values, name })
-    : i18n.t('medicines.dose.loggedAt', values);
+    ? i18n.t(`medicines.dose.${logKey}.byPartner`, { ...values, name })
+    : i18n.t(`medicines.dose.${logKey}.byUnknown`, values);
 }

@@ -1,19 +1,19 @@
 import { createNetwork } from '@api/createNetwork';
 import type { AppServices } from '@services/AppServices';
 import { version } from '../../../package.json';
-import { createFakeBilling } from '../../createFakeBilling';
 import { browserConnectivity } from './browserConnectivity';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserNotifications } from './browserNotifications';
 import { browserSharing } from './browserSharing';
 import { browserStorage } from './browserStorage';
 import { browserTokenStorage } from './browserTokenStorage';
+import { createBrowserBilling } from './createBrowserBilling';
 
 export function createBrowserServices(): AppServices {
   // Vite proxies the API and the socket, so both are on the page's own origin.
   const network = createNetwork(location.origin);
   return {
-    billing: createFakeBilling(network, browserTokenStorage),
+    billing: createBrowserBilling(network),
     clipboard: { setText: (text) => void navigator.clipboard.writeText(text) },
     clock: { getNow: () => new Date() },
     connectivity: browserConnectivity,

@@ -7,6 +7,7 @@ import { VStack } from '@components/ui/Stack';
 import { spacing } from '@theme/tokens';
 import { DoseRow } from './DoseRow';
 import { OverdueDoses } from './OverdueDoses';
+import { ScheduleConflictNotices } from './ScheduleConflictNotices';
 import { useDoseAgenda } from './useDoseAgenda';
 
 /** Overdue and today's doses of every plan. It renders nothing on a day without any. */
@@ -16,6 +17,7 @@ export function HomeDosesCard(): ReactNode {
   const { today, doneCount, totalCount } = agenda;
   return (
     <>
+      <ScheduleConflictNotices />
       <OverdueDoses agenda={agenda} hasInnerTitle />
       {today.length > 0 && (
         <Card style={styles.card}>

@@ -97,6 +97,30 @@ describe('local reminders', () => {
     expect(app.services.notifications.scheduled).toHaveLength(2);
   });
 
+  it('keeps the reminders through a restart with an expired session', async () => {
+    const { server, services, user } = await renderWithReminders();
+    await runAndFlush(() => server.revokeSessions(user));
+    await screen.findByLabelText('Email');
+    screen.unmount();
+
+    render(<App services={services} />);
+
+    await screen.findByLabelText('Email');
+    expect(services.notifications.scheduled).toHaveLength(2);
+  });
+
+  it('refills the window on a launch after ten weeks offline', async () => {
+    const { services } = await renderApp({ records: buildPlanRecords({}, { endDate: null }) });
+    await runAndFlush(() => services.connectivity.setOnline(false));
+    services.clock.setNow('2027-03-22T12:00:00+09:00');
+
+    await restartApp(services);
+
+    await waitFor(() =>
+      expect(services.notifications.scheduled[0]?.doseId).toBe('plan-1:2027-03-22:time-1'),
+    );
+  });
+
   it('schedules only the own plans on the partner’s phone', async () => {
     const records = [
       ...buildPlanRecords(),

@@ -1,9 +1,8 @@
-import isEqual from 'fast-deep-equal';
-import { createRecordId, type MedicationPlan, type MedicationSchedule } from '../records';
+import type { MedicationPlan, MedicationSchedule } from '../records';
 import { buildDoseId } from './doseIds';
 import { appendSchedule } from './scheduleChanges';
-import { findScheduleAt, isOnce, isStop, type Regimen } from './schedules';
-import { assignTimeIds, crossesMidnight } from './timeIds';
+import { findScheduleAt, isOnce, isSameRegimen, isStop, type Regimen } from './schedules';
+import { assignTimeIds, buildTimeId, crossesMidnight } from './timeIds';
 import { fromEpochDay, toEpochDay, toInstant, toWallClock } from './zonedTime';
 
 export interface ScheduleEdit extends Omit<Regimen, 'times'> {
@@ -37,7 +36,7 @@ export function reviseSchedules(
     ...edit,
     planId: plan.id,
     effectiveAt: requestedAt.toISOString(),
-    times: assignTimeIds(edit.times, previousTimes),
+    times: assignTimeIds(edit.times, previousTimes, planSchedules),
   };
   const startAt = getDayStart(edit.startDate, plan);
 
@@ -101,7 +100,7 @@ export function findLastRegimen(
  * night's two times has passed, or its dose is logged, the change waits until both have passed.
  */
 function resolveMidnightMoves(
-  { plan, loggedDoseIds }: PlanState,
+  { plan, planSchedules, loggedDoseIds }: PlanState,
   previousTimes: Regimen['times'],
   requested: Timing,
 ): Timing {
@@ -124,17 +123,9 @@ function resolveMidnightMoves(
     if (isSettled && nightAt >= effectiveAt) {
       effectiveAt = new Date(Date.parse(nightAt) + 1).toISOString();
     }
-    return { id: createRecordId(), time };
+    return { id: buildTimeId(time, planSchedules), time };
   });
   return { effectiveAt, times };
-}
-
-function isSameRegimen(regimen: Regimen, otherRegimen: Regimen): boolean {
-  return isEqual(toComparable(regimen), toComparable(otherRegimen));
-}
-
-function toComparable({ dose, times, startDate, endDate, intervalDays }: Regimen): unknown[] {
-  return [dose, times.map(({ time }) => time).sort(), startDate, endDate, intervalDays];
 }
 
 function getDayStart(date: string, { timeZone }: PlanState['plan']): string {

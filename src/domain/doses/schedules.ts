@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { sortBy } from '../collections';
 import type { MedicationPlan, MedicationSchedule } from '../records';
 import { MINUTE_MS, toEpochDay } from './zonedTime';
@@ -98,4 +99,13 @@ export function listPlannedSchedules(
 ): MedicationSchedule[] {
   const currentSchedule = findScheduleAt(planSchedules, now);
   return currentSchedule ? planSchedules.slice(planSchedules.indexOf(currentSchedule) + 1) : [];
+}
+
+/** Ignores the ids of the times. */
+export function isSameRegimen(regimen: Regimen, otherRegimen: Regimen): boolean {
+  return isEqual(toComparable(regimen), toComparable(otherRegimen));
+}
+
+function toComparable({ dose, times, startDate, endDate, intervalDays }: Regimen): unknown[] {
+  return [dose, times.map(({ time }) => time).sort(), startDate, endDate, intervalDays];
 }

@@ -1,5 +1,5 @@
 import { sortBy } from '../collections';
-import { createRecordId, type MedicationSchedule } from '../records';
+import type { MedicationSchedule } from '../records';
 import { NIGHT_END_TIME } from './doseAgenda';
 
 type DoseTime = MedicationSchedule['times'][number];
@@ -13,6 +13,7 @@ const DAY_MINUTES = 24 * 60;
 export function assignTimeIds(
   times: readonly string[],
   previousTimes: readonly DoseTime[],
+  planSchedules: readonly MedicationSchedule[],
 ): DoseTime[] {
   const pairs = sortBy(
     times.flatMap((time) => previousTimes.map((previous) => ({ time, previous }))),
@@ -27,7 +28,23 @@ export function assignTimeIds(
       idsByTime.set(time, previous.id);
     }
   }
-  return [...times].sort().map((time) => ({ id: idsByTime.get(time) ?? createRecordId(), time }));
+  return [...times]
+    .sort()
+    .map((time) => ({ id: idsByTime.get(time) ?? buildTimeId(time, planSchedules), time }));
+}
+
+/**
+ * An id such as `0800-1` that none of `planSchedules` uses. It is not random, so two phones that
+ * add the same time offline agree on its doses' ids, and a log from one covers the other's dose.
+ */
+export function buildTimeId(time: string, planSchedules: readonly MedicationSchedule[]): string {
+  const usedIds = new Set(planSchedules.flatMap(({ times }) => times.map(({ id }) => id)));
+  const prefix = time.replace(':', '');
+  let suffix = 1;
+  while (usedIds.has(`${prefix}-${suffix}`)) {
+    suffix += 1;
+  }
+  return `${prefix}-${suffix}`;
 }
 
 /** Whether the two times are an evening and the night after it, such as 23:00 and 00:30. */

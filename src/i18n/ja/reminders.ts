@@ -17,7 +17,7 @@ export const reminders: Translation<typeof english> = {
     late: '{{time}}のお薬は済みましたか？',
   },
   bodies: {
-    ahead: '時間指定のお薬です。',
+    ahead: '時間厳守のお薬です。',
     due: 'Tomoniで内容を確認して、記録しましょう。',
     late: '記録済みかどうか、Tomoniで確認してください。',
   },

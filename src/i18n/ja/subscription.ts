@@ -37,8 +37,8 @@ export const subscription: Translation<typeof english> = {
     },
   },
   deliveryLimit:
-    'パートナーへのお知らせは、相手の端末でTomoniを開いている間だけ届きます。自分のリマインダーは、アプリを閉じていても届きます。',
-  unlinked: 'プラスはパートナーとの連携が必要です。招待しましょう。',
+    'パートナーへのリマインダーは、相手の端末でTomoniを開いている間だけ届きます。自分のリマインダーは、アプリを閉じていても届きます。',
+  unlinked: 'プラスを使うには、パートナーとの連携が必要です。',
   purchase: 'プラスに登録する',
   restore: '購入を復元する',
   results: {

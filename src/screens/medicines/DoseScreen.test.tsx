@@ -61,7 +61,9 @@ it('asks about an overdue dose', async () => {
 it('shows when the last dose was taken', async () => {
   await openDose('2027-01-12');
 
-  expect(await screen.findByText('Yesterday 21:05 · 150 IU')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Yesterday 21:00 · 150 IU · Done by Ren at 21:05'),
+  ).toBeOnTheScreen();
 });
 
 it('logs an overdue dose at its planned time', async () => {

@@ -10,11 +10,12 @@ import { Button } from '@components/ui/Button';
 import { EmptyState } from '@components/ui/EmptyState';
 import { Row } from '@components/ui/Row';
 import { RowGroup } from '@components/ui/RowGroup';
-import { findLastTakenLog } from '@domain/doses/doseLogs';
+import { findLastTakenDose } from '@domain/doses/doseLogs';
 import { findDose } from '@domain/doses/listDoses';
+import { useCouple, useUser } from '@hooks/queries/useAccount';
 import { useDoseRecords } from '@hooks/queries/useDoses';
 import { joinDetails } from '@i18n/format';
-import { getDoseDateTimeText } from '@i18n/medicineText';
+import { getDoseDateTimeText, getDoseStateText } from '@i18n/medicineText';
 import type { MainScreenProps } from '@navigation/types';
 import { DoneTimeForm } from './components/DoneTimeForm';
 import { DoseActions } from './components/DoseActions';
@@ -23,6 +24,8 @@ import { DoseSummaryCard } from './components/DoseSummaryCard';
 export function DoseScreen({ navigation, route: { params } }: MainScreenProps<'Dose'>): ReactNode {
   const { t } = useTranslation();
   const clock = usePhoneClock();
+  const user = useUser();
+  const { members } = useCouple();
   const records = useDoseRecords();
   const dose = useMemo(() => findDose(records, params.doseId), [records, params.doseId]);
   // Holds an id, because a tapped reminder can give this screen another dose.
@@ -47,7 +50,7 @@ export function DoseScreen({ navigation, route: { params } }: MainScreenProps<'D
 
   const { plan, state } = dose;
   const isCorrecting = state === 'done' && correctedDoseId === dose.id;
-  const lastLog = state === 'pending' ? findLastTakenLog(plan, records.logs) : undefined;
+  const lastDose = state === 'pending' ? findLastTakenDose(plan, records) : undefined;
   return (
     <StackPage
       title={t('medicines.dose.title')}
@@ -64,14 +67,15 @@ export function DoseScreen({ navigation, route: { params } }: MainScreenProps<'D
               onPress={() => setCorrectedDoseId(dose.id)}
             />
           )}
-          {lastLog?.doneAt && (
+          {lastDose && (
             <Row
               icon={History}
               tone="neutral"
               title={t('medicines.dose.lastDone')}
               detail={joinDetails([
-                getDoseDateTimeText({ scheduledAt: lastLog.doneAt, plan }, clock),
-                lastLog.dose,
+                getDoseDateTimeText(lastDose, clock),
+                lastDose.dose,
+                getDoseStateText(lastDose, user.id, members),
               ])}
             />
           )}

@@ -99,6 +99,16 @@ it.each([
   expect(screen.getByText(expectedQuestion)).toBeOnTheScreen();
 });
 
+it("does not present the next morning's tick as the time of intake", async () => {
+  await openMedicines(buildPlanRecords(), '12 11:00');
+
+  await pressControl('checkbox', 'Gonal-f 150 IU, Yesterday 21:00');
+
+  expect(
+    await screen.findByText('Yesterday 21:00 · Done, recorded by you at 11:00 on Jan 12'),
+  ).toBeOnTheScreen();
+});
+
 it('collapses doses from before yesterday into one row', async () => {
   await openMedicines(buildPlanRecords(), '15 12:00');
 
@@ -127,7 +137,7 @@ it('keeps the instants of a Tokyo plan on a phone in Honolulu', async () => {
     arrange: ({ services }) => (services.locale.timeZone = 'Pacific/Honolulu'),
   });
 
-  expect(screen.getByText('Jan 11 21:00 Japan time (2:00 here) · Pen')).toBeOnTheScreen();
+  expect(screen.getByText('Jan 11 at 21:00 Japan time (2:00 here) · Pen')).toBeOnTheScreen();
 });
 
 it('announces a time-critical dose days ahead', async () => {
@@ -135,7 +145,9 @@ it('announces a time-critical dose days ahead', async () => {
   const records = [buildCycle({ id: 'cycle-1' }), { ...plan, isTimeCritical: true }, schedule];
   await openMedicines(records, '11 12:00');
 
-  expect(screen.getByRole('button', { name: /Thu, Jan 14 21:00/ })).toHaveTextContent(/Exact time/);
+  expect(screen.getByRole('button', { name: /Thu, Jan 14 at 21:00/ })).toHaveTextContent(
+    /Exact time/,
+  );
 });
 
 it.each([

@@ -3,6 +3,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScheduleConflictNotices } from '@components/doses/ScheduleConflictNotices';
 import { ReminderBanner } from '@components/reminders/ReminderBanner';
 import { TabPage } from '@components/TabPage';
 import { Button } from '@components/ui/Button';
@@ -41,6 +42,7 @@ export function MedicinesScreen(): ReactNode {
   const header = (
     <>
       <ReminderBanner />
+      <ScheduleConflictNotices />
       <SegmentedControl
         options={VIEWS.map((value) => ({ value, label: t(`medicines.views.${value}`) }))}
         value={view}

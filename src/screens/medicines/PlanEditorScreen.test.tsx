@@ -19,7 +19,7 @@ async function fillNewPlan(time: string, records: SyncRecord[] = [buildCycle()])
   const app = await openEditor(records);
   await fillField('Name', 'Letrozole');
   await fillField('Dose', '2.5 mg');
-  await chooseOption('Tablet');
+  await chooseOption('Oral');
   await pickDateTime('Time', time);
   return app;
 }
@@ -125,6 +125,19 @@ describe('a new plan', () => {
     expect(await saveAndListDoses(app)).toHaveLength(3);
   });
 
+  it("starts with a closed cycle's first day, and then needs a last day", async () => {
+    const cycle = buildCycle({ startDate: '2026-11-02', status: 'closed', outcome: 'cancelled' });
+    await renderApp({ records: [cycle], now: NOON });
+    openScreen('MedicationPlanEditor', { cycleId: cycle.id });
+    await fillField('Name', 'Letrozole');
+    await chooseOption('Oral');
+    await pickDateTime('Time', '20:00');
+
+    await pressButton('Save medicine');
+
+    expect(await screen.findByText(/^This cycle is closed/)).toBeOnTheScreen();
+  });
+
   it('returns to the form after starting the first cycle', async () => {
     await openEditor([]);
 
@@ -208,5 +221,52 @@ describe('an existing plan', () => {
     await pressButton('Delete');
 
     await waitFor(() => expect(server.getRecords(user, 'medicationPlan')).toEqual([]));
+  });
+});
+
+describe('a one-time dose at 0:30 with today’s date', () => {
+  const WARNING = /there will be no reminder.*change the date to Tue, Jan 12/;
+
+  async function submitNewDose() {
+    const app = await fillNewPlan('00:30');
+    await turnOnSwitch('Exact time matters');
+    await pressButton('Save medicine');
+    return app;
+  }
+
+  it('warns before it is added', async () => {
+    await submitNewDose();
+
+    expect(await screen.findByText(WARNING)).toBeOnTheScreen();
+  });
+
+  it("warns before it replaces this evening's time", async () => {
+    await openEditor(buildPlanRecords({ endDate: '2027-01-11' }), 'plan-1');
+    await pickDateTime('Time', '00:30');
+
+    await pressButton('Save medicine');
+
+    expect(await screen.findByText(WARNING)).toBeOnTheScreen();
+  });
+
+  it('is saved for tonight once the date is changed', async () => {
+    const app = await submitNewDose();
+    await pressButton('Change the date or time');
+
+    await pickDateTime('Date', '2027-01-12');
+
+    expect(await saveAndListDoses(app)).toEqual(['12 00:30 2.5 mg pending']);
+  });
+
+  it('is saved as a past dose after the confirmation', async () => {
+    const { server, user } = await submitNewDose();
+
+    await pressButton('Save as a past dose');
+
+    await waitFor(() =>
+      expect(server.getRecords(user, 'medicationSchedule')).toMatchObject([
+        { endDate: '2027-01-11' },
+      ]),
+    );
   });
 });

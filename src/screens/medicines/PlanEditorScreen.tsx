@@ -19,8 +19,11 @@ import { MedicineFields } from './components/MedicineFields';
 import { NoCyclePage } from './components/NoCyclePage';
 import { PartnerPlanNotice } from './components/PartnerPlanNotice';
 import { ScheduleSection } from './components/ScheduleSection';
+import { TimeCriticalField } from './components/TimeCriticalField';
+import { TypeField } from './components/TypeField';
 import { buildPlanChanges } from './planChanges';
 import { createPlanFormSchema, createPlanFormValues, toPlanFormValues } from './planForm';
+import { useConfirmPassedDose } from './useConfirmPassedDose';
 import { usePlanRecords } from './usePlanRecords';
 
 export function PlanEditorScreen({
@@ -44,17 +47,26 @@ export function PlanEditorScreen({
     return { plan: { id: planId, timeZone }, planSchedules, loggedDoseIds };
   }, [planId, planLogs, planSchedules, timeZone]);
   const schema = useMemo(
-    () => createPlanFormSchema({ currentDate, isNewPlan }),
-    [currentDate, isNewPlan],
+    () => createPlanFormSchema({ currentDate, isNewPlan }, cycles),
+    [currentDate, cycles, isNewPlan],
   );
+  const confirmPassedDose = useConfirmPassedDose(state);
+  const defaultCycle = cycles.find(({ id }) => id === params?.cycleId) ?? activeCycle;
   const editor = useEditor({
     schema,
     values: plan
       ? toPlanFormValues(plan, planSchedules, now)
-      : createPlanFormValues(currentDate, params?.cycleId ?? activeCycle?.id ?? null),
+      : createPlanFormValues(currentDate, defaultCycle),
     records: plan ? [plan, ...planSchedules] : [],
-    buildChanges: (output) =>
-      buildPlanChanges(output, { storedPlan: plan, state, userId: user.id, now: clock.getNow() }),
+    buildChanges: async (output) =>
+      (await confirmPassedDose(output))
+        ? buildPlanChanges(output, {
+            storedPlan: plan,
+            state,
+            userId: user.id,
+            now: clock.getNow(),
+          })
+        : null,
   });
   const { form } = editor;
 
@@ -64,6 +76,14 @@ export function PlanEditorScreen({
   if (isNewPlan && cycles.length === 0) {
     return <NoCyclePage />;
   }
+  const endDate = form.watch('schedule.endDate');
+  const isHistory = isNewPlan && endDate !== null && endDate < currentDate;
+  const typeFields = (
+    <>
+      <TypeField form={form} />
+      <TimeCriticalField form={form} isNewPlan={isNewPlan} />
+    </>
+  );
   return (
     <EditorPage
       editor={editor}
@@ -71,9 +91,12 @@ export function PlanEditorScreen({
       subtitle={plan?.name}
       saveLabel={t('medicines.editor.save')}
       isDeleted={isDeleted}>
-      <PartnerPlanNotice ownerRole={form.watch('ownerRole')} />
-      <MedicineFields form={form} isNewPlan={isNewPlan} />
+      {!isHistory && <PartnerPlanNotice ownerRole={form.watch('ownerRole')} />}
+      <MedicineFields form={form} />
+      {isNewPlan && typeFields}
       <ScheduleSection form={form} state={state} context={{ currentDate, isNewPlan }} />
+      {/* An edit rarely changes these, so there the schedule comes first. */}
+      {!isNewPlan && typeFields}
       <AssignmentFields form={form} />
       {plan && (
         <DeleteRecordRow

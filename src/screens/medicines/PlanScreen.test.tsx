@@ -1,9 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { SyncRecord } from '@domain/records';
 import { buildPlanRecords, toTokyoInstant } from '@test/doseFixtures';
 import { buildDoseLog, buildMedicationSchedule } from '@test/factories';
 import { openScreen, renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
+import { pressButton, runAndFlush } from '@test/userActions';
 
 async function openPlan(extraRecords: SyncRecord[] = [], planId = 'plan-1') {
   const records = [...buildPlanRecords(), buildDoseLog(), ...extraRecords];
@@ -23,7 +23,7 @@ it('lists the doses so far', async () => {
 
   expect(
     await screen.findByRole('checkbox', {
-      name: 'Gonal-f 150 IU, Mon, Jan 11 21:00',
+      name: 'Gonal-f 150 IU, Mon, Jan 11 at 21:00',
       checked: true,
     }),
   ).toBeOnTheScreen();
@@ -58,6 +58,17 @@ it('cancels a planned change', async () => {
   await waitFor(() =>
     expect(server.getRecords(user, 'medicationSchedule')).toMatchObject([{ dose: '150 IU' }]),
   );
+});
+
+it('says that reminders are off when Settings has turned them off', async () => {
+  await openPlan();
+  openScreen('Settings');
+  const reminderSwitch = await screen.findByRole('switch', { name: /^Medicine reminders/ });
+
+  await runAndFlush(() => fireEvent(reminderSwitch, 'valueChange', false));
+  await pressButton('Back');
+
+  expect(await screen.findByText('Reminders off in Settings')).toBeOnTheScreen();
 });
 
 it('explains that a plan no longer exists', async () => {

@@ -60,6 +60,12 @@ function stopPlan(phone: SyncPhone): Promise<void> {
   return phone.saveChanges(buildStopChanges(plan, schedules, phone.clock.getNow()));
 }
 
+function logFirstDose(phone: SyncPhone): Promise<void> {
+  const author = { doneBy: 'user-1', doneAt: '2027-01-11T00:41:00.000Z' };
+  const doses = listJanuaryDoses(getDoseRecords(phone), 11, 11).slice(0, 1);
+  return phone.saveChanges(doses.map((dose) => buildLogChange(dose, 'done', author)));
+}
+
 function renamePlan(phone: SyncPhone): Promise<void> {
   return submitPlanForm(phone, { name: 'Gonal-f pen' });
 }
@@ -88,14 +94,6 @@ it('lets the later of two offline changes from one date win', async () => {
 });
 
 it('keeps a log that was made while the partner edited the plan', async () => {
-  const author = { doneBy: 'user-1', doneAt: '2027-01-11T00:41:00.000Z' };
-  const logFirstDose = (phone: SyncPhone) =>
-    phone.saveChanges(
-      listJanuaryDoses(getDoseRecords(phone), 11, 11).map((dose) =>
-        buildLogChange(dose, 'done', author),
-      ),
-    );
-
   const phones = await editOffline(logFirstDose, moveTime('22:00', { dose: '75 IU' }));
 
   const expectedDoses = [{ state: 'done', time: '21:00', dose: '150 IU' }];
@@ -130,4 +128,24 @@ it('stays stopped although the other phone had planned a later change', async ()
   const phones = await editOffline(planChange, stopPlan);
 
   expect(phones.map((records) => listJanuaryDoses(records, 11, 20))).toEqual([[], []]);
+});
+
+it('does not double a logged dose whose time both partners added', async () => {
+  const times = ['21:00', '11:00'].map((time) => ({ id: time, time }));
+  const addTime = (phone: SyncPhone) => submitPlanForm(phone, {}, { times });
+  const addTimeAndLog = async (phone: SyncPhone) => {
+    await addTime(phone);
+    await logFirstDose(phone);
+  };
+
+  const phones = await editOffline(addTimeAndLog, addTime);
+
+  const expectedDoses = [
+    { time: '11:00', state: 'done' },
+    { time: '21:00', state: 'pending' },
+  ];
+  expect(phones.map((records) => listJanuaryDoses(records, 11, 11))).toMatchObject([
+    expectedDoses,
+    expectedDoses,
+  ]);
 });

@@ -57,7 +57,10 @@ it.each<[Partial<ScheduleFormValues>, string]>([
     'This time is already in the list.',
   ],
   [{ endDate: '2027-01-10' }, 'Choose the first day or a later one.'],
-  [{ effective: 'date', effectiveDate: '2027-01-10' }, 'Choose today or a later day.'],
+  [
+    { effective: 'date', effectiveDate: '2027-01-10' },
+    'Choose today or a later day. To record an earlier amount, add it as a separate medicine.',
+  ],
   [{ effective: 'date', effectiveDate: null }, 'Choose a date from 1990 to 2100.'],
   [{ startDate: '2025-01-11' }, 'Choose a day within the past year.'],
 ])('names the rule that %j breaks', (fields, expectedMessage) => {

@@ -9,7 +9,13 @@ import {
   type MedicationType,
 } from '@domain/doses/schedules';
 import { toWallClock } from '@domain/doses/zonedTime';
-import type { MedicationPlan, MedicationSchedule, RecordFields, Role } from '@domain/records';
+import type {
+  Cycle,
+  MedicationPlan,
+  MedicationSchedule,
+  RecordFields,
+  Role,
+} from '@domain/records';
 import { i18n } from '@i18n/i18n';
 import {
   createScheduleFormSchema,
@@ -47,34 +53,54 @@ export type PlanForm = UseFormReturn<PlanFormValues, unknown, PlanFormOutput>;
 
 export function createPlanFormSchema(
   context: ScheduleFormContext,
+  cycles: readonly Cycle[] = [],
 ): z.ZodType<PlanFormOutput, PlanFormValues> {
-  return z.object({
-    name: requiredTextSchema(100),
-    type: requiredChoiceSchema(MEDICATION_TYPES),
-    reminder: z.boolean(),
-    isTimeCritical: z.boolean(),
-    ownerRole: z.enum(['patient', 'partner']),
-    cycleId: z
-      .string()
-      .nullable()
-      .pipe(z.string({ error: () => i18n.t('validation.choiceRequired') })),
-    isActive: z.boolean(),
-    pastDoses: z.enum(PAST_DOSE_CHOICES),
-    schedule: createScheduleFormSchema(context),
-  });
+  return z
+    .object({
+      name: requiredTextSchema(100),
+      type: requiredChoiceSchema(MEDICATION_TYPES),
+      reminder: z.boolean(),
+      isTimeCritical: z.boolean(),
+      ownerRole: z.enum(['patient', 'partner']),
+      cycleId: z
+        .string()
+        .nullable()
+        .pipe(z.string({ error: () => i18n.t('validation.choiceRequired') })),
+      isActive: z.boolean(),
+      pastDoses: z.enum(PAST_DOSE_CHOICES),
+      schedule: createScheduleFormSchema(context),
+    })
+    .refine(
+      // Without an end, a medicine that is entered as history would start daily reminders.
+      ({ cycleId, schedule }) =>
+        !context.isNewPlan ||
+        schedule.endDate !== null ||
+        schedule.startDate >= context.currentDate ||
+        !cycles.some((cycle) => cycle.id === cycleId && isTreatmentOver(cycle)),
+      { path: ['schedule', 'endDate'], error: () => i18n.t('medicines.editor.endDateRequired') },
+    );
 }
 
-export function createPlanFormValues(currentDate: string, cycleId: string | null): PlanFormValues {
+/** Medicines go on for weeks after a cycle closes as pregnant. */
+function isTreatmentOver({ status, outcome }: Cycle): boolean {
+  return status === 'closed' && outcome !== 'pregnant';
+}
+
+export function createPlanFormValues(
+  currentDate: string,
+  cycle: Cycle | undefined,
+): PlanFormValues {
+  const startDate = cycle && isTreatmentOver(cycle) ? cycle.startDate : currentDate;
   return {
     name: '',
     type: null,
     reminder: true,
     isTimeCritical: false,
     ownerRole: 'patient',
-    cycleId,
+    cycleId: cycle?.id ?? null,
     isActive: true,
     pastDoses: 'ask',
-    schedule: createScheduleFormValues(currentDate, null),
+    schedule: createScheduleFormValues(startDate, null),
   };
 }
 

@@ -1,6 +1,8 @@
-import type { ScheduledDose } from '@domain/doses/expandSchedules';
+import { expandSchedules, type ScheduledDose } from '@domain/doses/expandSchedules';
 import { reviseSchedules, type PlanState, type ScheduleEdit } from '@domain/doses/reviseSchedules';
 import { listNextDoses } from '@domain/doses/runningPlans';
+import { isOnce } from '@domain/doses/schedules';
+import { DAY_MS } from '@domain/doses/zonedTime';
 import type { MedicationSchedule } from '@domain/records';
 import { listDueDoses } from './planChanges';
 
@@ -31,4 +33,23 @@ export function previewPlan(state: PlanState, edit: ScheduleEdit, now: Date): Pl
     nextDoses: nextDoses.slice(0, PREVIEW_DOSE_COUNT),
     dueDoseCount: planSchedules.length === 0 ? listDueDoses(plan, schedules, now).length : 0,
   };
+}
+
+/** The unlogged one-time dose that `edit` sets, if it lies within the day before `now`. */
+export function findPassedOneTimeDose(
+  state: PlanState,
+  edit: ScheduleEdit,
+  now: Date,
+): ScheduledDose | undefined {
+  const { plan, planSchedules, loggedDoseIds } = state;
+  const schedules = reviseSchedules(state, edit, now);
+  const schedule = schedules.find((candidate) => !planSchedules.includes(candidate));
+  if (!schedule || !isOnce(schedule)) {
+    return undefined;
+  }
+  const range = { startDate: schedule.startDate, endDate: schedule.startDate };
+  return expandSchedules(plan, [schedule], range).find(({ id, scheduledAt }) => {
+    const ageMs = now.getTime() - Date.parse(scheduledAt);
+    return ageMs > 0 && ageMs < DAY_MS && !loggedDoseIds.has(id);
+  });
 }

@@ -10,6 +10,7 @@ import { useServices } from '@context/ServicesContext';
 import type { Dose } from '@domain/doses/listDoses';
 import { toInstant, toWallClock } from '@domain/doses/zonedTime';
 import { useTrySaveChanges } from '@hooks/useTrySaveChanges';
+import { getZoneName } from '@i18n/medicineText';
 
 interface DoneTimeFormProps {
   dose: Dose;
@@ -29,7 +30,7 @@ export function DoneTimeForm({ dose, onClose }: DoneTimeFormProps): ReactNode {
   const zoneHint =
     plan.timeZone === locale.getTimeZone()
       ? undefined
-      : t('medicines.editor.zoneHint', { zone: plan.timeZone });
+      : t('medicines.editor.zoneHint', { zone: getZoneName(plan.timeZone) });
 
   const saveTime = handleSubmit(async ({ date, time }) => {
     const doneAt = toInstant(date, time, plan.timeZone);

@@ -2,25 +2,14 @@ import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '@components/form/TextField';
-import { RowGroup } from '@components/ui/RowGroup';
-import { SwitchRow } from '@components/ui/SwitchRow';
 import { collectSuggestions } from '@domain/suggestions';
 import { useRecords } from '@hooks/queries/useRecords';
 import type { PlanForm } from '../planForm';
-import { TypeField } from './TypeField';
 
-interface MedicineFieldsProps {
-  form: PlanForm;
-  isNewPlan: boolean;
-}
-
-export function MedicineFields({ form, isNewPlan }: MedicineFieldsProps): ReactNode {
+export function MedicineFields({ form }: { form: PlanForm }): ReactNode {
   const { t } = useTranslation();
   const { control, getValues, setValue } = form;
-  const [name, isActive, isTimeCritical] = useWatch({
-    control,
-    name: ['name', 'isActive', 'isTimeCritical'],
-  });
+  const [name, isActive] = useWatch({ control, name: ['name', 'isActive'] });
   const plans = useRecords('medicationPlan');
   const schedules = useRecords('medicationSchedule');
   const names = useMemo(() => collectSuggestions(plans, (plan) => plan.name), [plans]);
@@ -35,13 +24,6 @@ export function MedicineFields({ form, isNewPlan }: MedicineFieldsProps): ReactN
     const earlierPlan = plans.find((plan) => plan.name === text);
     if (earlierPlan && getValues('type') === null) {
       setValue('type', earlierPlan.type, { shouldDirty: true, shouldValidate: true });
-    }
-  }
-
-  function setTimeCritical(value: boolean): void {
-    setValue('isTimeCritical', value, { shouldDirty: true });
-    if (value && isNewPlan) {
-      setValue('schedule.repeat', 'once', { shouldDirty: true });
     }
   }
 
@@ -67,15 +49,6 @@ export function MedicineFields({ form, isNewPlan }: MedicineFieldsProps): ReactN
           suggestions={doses}
         />
       )}
-      <TypeField form={form} />
-      <RowGroup>
-        <SwitchRow
-          title={t('medicines.editor.isTimeCritical')}
-          detail={t('medicines.editor.isTimeCriticalHint')}
-          value={isTimeCritical}
-          onChange={setTimeCritical}
-        />
-      </RowGroup>
     </>
   );
 }

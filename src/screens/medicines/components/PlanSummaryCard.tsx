@@ -12,12 +12,14 @@ import { useNow } from '@hooks/useNow';
 import { joinDetails } from '@i18n/format';
 import { getScheduleSummary } from '@i18n/medicineText';
 import { getPlanPeriodText, type PlanEntry } from '../planEntries';
+import { useReminderStatus } from '../useReminderStatus';
 
 export function PlanSummaryCard({ entry }: { entry: PlanEntry }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const { plan, status, regimen } = entry;
   const name = usePlanOwnerName(plan.ownerRole);
+  const reminderStatus = useReminderStatus(plan);
   const isRunning = status === 'running';
   const tone = isRunning ? 'primary' : 'neutral';
   return (
@@ -40,8 +42,8 @@ export function PlanSummaryCard({ entry }: { entry: PlanEntry }): ReactNode {
         <Pill tone={tone} label={t(`medicines.plan.${status}`)} />
         {isRunning && (
           <Pill
-            tone={plan.reminder ? 'neutral' : 'warning'}
-            label={t(`medicines.plan.${plan.reminder ? 'reminderOn' : 'reminderOff'}`)}
+            tone={reminderStatus === 'on' ? 'neutral' : 'warning'}
+            label={t(`medicines.plan.reminders.${reminderStatus}`)}
           />
         )}
         {plan.isTimeCritical && <Pill tone="retrieval" label={t('medicines.exactTime')} />}

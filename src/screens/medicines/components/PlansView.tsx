@@ -11,6 +11,7 @@ import { useNow } from '@hooks/useNow';
 import { joinDetails } from '@i18n/format';
 import { getScheduleSummary } from '@i18n/medicineText';
 import { getPlanPeriodText, listPlanEntries, type PlanEntry } from '../planEntries';
+import { useReminderStatus } from '../useReminderStatus';
 
 export function PlansView({ header }: { header: ReactElement }): ReactNode {
   const { t } = useTranslation();
@@ -37,11 +38,12 @@ function PlanRow({ entry, now }: { entry: PlanEntry; now: Date }): ReactNode {
   const navigation = useNavigation();
   const { plan, regimen, status, planSchedules } = entry;
   const name = usePlanOwnerName(plan.ownerRole);
+  const reminderStatus = useReminderStatus(plan);
   const isRunning = status === 'running';
   const details = joinDetails([
     getPlanPeriodText(entry, now),
     name && t('medicines.forOwner', { name }),
-    isRunning && !plan.reminder && t('medicines.plan.reminderOff'),
+    isRunning && reminderStatus !== 'on' && t(`medicines.plan.reminders.${reminderStatus}`),
   ]);
   return (
     <Row

@@ -8,8 +8,9 @@ import { UnsentLabel } from '@components/UnsentLabel';
 import { listPlannedSchedules } from '@domain/doses/schedules';
 import { toWallClock } from '@domain/doses/zonedTime';
 import type { MedicationSchedule } from '@domain/records';
+import { usePartner } from '@hooks/queries/useMembers';
 import { useNow } from '@hooks/useNow';
-import { formatShortDate, formatTime } from '@i18n/format';
+import { formatShortDate, formatTime, joinDetails } from '@i18n/format';
 import { getScheduleSummary } from '@i18n/medicineText';
 import type { PlanEntry } from '../planEntries';
 
@@ -20,6 +21,7 @@ export function ScheduleHistory({
   entry: PlanEntry;
 }): ReactNode {
   const { t } = useTranslation();
+  const partner = usePartner();
   const now = useNow();
   const plannedSchedules = listPlannedSchedules(planSchedules, now);
 
@@ -29,6 +31,11 @@ export function ScheduleHistory({
     return t('medicines.schedule.from', {
       date: time === '00:00' ? dateText : `${dateText} ${formatTime(time)}`,
     });
+  }
+
+  function getAuthorText({ updatedBy }: MedicationSchedule): string {
+    const name = updatedBy === partner?.id ? partner.displayName : null;
+    return name ? t('medicines.plan.savedBy', { name }) : '';
   }
 
   if (planSchedules.length < 2) {
@@ -42,7 +49,7 @@ export function ScheduleHistory({
           <Row
             key={schedule.id}
             title={getScheduleSummary(schedule)}
-            detail={getEffectiveText(schedule)}
+            detail={joinDetails([getEffectiveText(schedule), getAuthorText(schedule)])}
             footnote={<UnsentLabel recordType="medicationSchedule" id={schedule.id} />}
             trailing={
               plannedSchedules.includes(schedule) && (

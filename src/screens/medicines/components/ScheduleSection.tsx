@@ -80,23 +80,35 @@ export function ScheduleSection({ form, state, context }: ScheduleSectionProps):
               inputMode="numeric"
             />
           )}
-          <TimeFields form={form} timeZone={state.plan.timeZone} />
-          <DateTimeField
-            control={control}
-            name="schedule.startDate"
-            mode="date"
-            label={t(repeat === 'once' ? 'common.date' : 'medicines.editor.startDate')}
-          />
-          {repeat !== 'once' && (
+          {repeat === 'once' && (
             <DateTimeField
               control={control}
-              name="schedule.endDate"
+              name="schedule.startDate"
               mode="date"
-              isOptional
-              label={t('medicines.editor.endDate')}
-              placeholder={t('medicines.schedule.openEnded')}
-              initialValue={startDate > context.currentDate ? startDate : undefined}
+              label={t('common.date')}
             />
+          )}
+          <TimeFields form={form} timeZone={state.plan.timeZone} />
+          {repeat !== 'once' && (
+            <>
+              <DateTimeField
+                control={control}
+                name="schedule.startDate"
+                mode="date"
+                label={t('medicines.editor.startDate')}
+              />
+              <DateTimeField
+                control={control}
+                name="schedule.endDate"
+                mode="date"
+                isOptional
+                label={t('medicines.editor.endDate')}
+                placeholder={t('medicines.schedule.openEnded')}
+                initialValue={
+                  context.isNewPlan || startDate > context.currentDate ? startDate : undefined
+                }
+              />
+            </>
           )}
           {isCorrection && state.loggedDoseIds.size > 0 && (
             <Notice tone="warning" message={t('medicines.editor.alreadyDone')} />

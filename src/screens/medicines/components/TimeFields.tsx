@@ -11,6 +11,7 @@ import { Notice } from '@components/ui/Notice';
 import { HStack, VStack } from '@components/ui/Stack';
 import { useServices } from '@context/ServicesContext';
 import { createRecordId } from '@domain/records';
+import { getZoneName } from '@i18n/medicineText';
 import { spacing } from '@theme/tokens';
 import type { PlanForm } from '../planForm';
 import { MAX_TIME_COUNT } from '../scheduleForm';
@@ -35,7 +36,7 @@ export function TimeFields({ form: { control }, timeZone }: TimeFieldsProps): Re
   return (
     <VStack gap="sm">
       {timeZone !== locale.getTimeZone() && (
-        <Notice message={t('medicines.editor.zoneHint', { zone: timeZone })} />
+        <Notice message={t('medicines.editor.zoneHint', { zone: getZoneName(timeZone) })} />
       )}
       {rows.map(({ id }, index) => (
         <HStack key={id} gap="xs" align="flex-start">

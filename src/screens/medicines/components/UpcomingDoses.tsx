@@ -10,6 +10,7 @@ import { listUpcomingDoses } from '@domain/doses/upcomingDoses';
 import { useDoseRecords } from '@hooks/queries/useDoses';
 import { createStylesHook } from '@theme/createStylesHook';
 import { spacing } from '@theme/tokens';
+import { useReminderStatus } from '../useReminderStatus';
 import { UpcomingDoseRow } from './UpcomingDoseRow';
 
 export function UpcomingDoses({ fromInstant }: { fromInstant: string }): ReactNode {
@@ -44,13 +45,16 @@ export function UpcomingDoses({ fromInstant }: { fromInstant: string }): ReactNo
 function TimeCriticalCard({ dose }: { dose: Dose }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const reminderStatus = useReminderStatus(dose.plan);
   const isOwnPlan = usePlanOwnerName(dose.plan.ownerRole) === undefined;
   return (
     <Card style={styles.card}>
       <UpcomingDoseRow dose={dose} />
       {isOwnPlan && (
         <AppText variant="caption" color="textTertiary" style={styles.note}>
-          {t(dose.plan.reminder ? 'medicines.agenda.exactReminders' : 'medicines.plan.reminderOff')}
+          {reminderStatus === 'on'
+            ? t('medicines.agenda.exactReminders')
+            : t(`medicines.plan.reminders.${reminderStatus}`)}
         </AppText>
       )}
     </Card>
