@@ -29,8 +29,13 @@ export function getCycleOption(cycle: Cycle): { value: string; label: string; de
   };
 }
 
-export function getOutcomeOptions(step: CycleStep): { value: CycleOutcome; label: string }[] {
-  return CYCLE_OUTCOMES.filter((outcome) => step === 'ivf' || outcome !== 'freeze_all').map(
+/** `freeze_all` is offered only for IVF, or while it is the `selectedOutcome`. */
+export function getOutcomeOptions(
+  step: CycleStep | null,
+  selectedOutcome: CycleOutcome | null = null,
+): { value: CycleOutcome; label: string }[] {
+  const offersFreezeAll = step === 'ivf' || selectedOutcome === 'freeze_all';
+  return CYCLE_OUTCOMES.filter((outcome) => offersFreezeAll || outcome !== 'freeze_all').map(
     (value) => ({ value, label: i18n.t(`cycles.outcomes.${value}`) }),
   );
 }

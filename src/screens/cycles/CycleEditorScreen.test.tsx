@@ -66,6 +66,52 @@ it('closes the active cycle with its outcome when a new one starts', async () =>
   await expectCycle(app, { id: activeCycle.id, status: 'closed', outcome: 'not_pregnant' });
 });
 
+it('preselects the step of the latest cycle', async () => {
+  const app = await openCycleEditor([{ ...closedCycle, step: 'aih' }]);
+
+  await pressButton('Start cycle');
+
+  await expectCycle(app, { step: 'aih', status: 'active' });
+});
+
+describe('a new cycle that starts before the active one', () => {
+  async function enterPastCycle() {
+    const app = await openCycleEditor([activeCycle]);
+    await pickDateTime('Start date', '2026-10-01');
+    return app;
+  }
+
+  it('is saved as closed, and leaves the active cycle alone', async () => {
+    const app = await enterPastCycle();
+
+    await chooseOption('Not pregnant');
+    await pressButton('Add past cycle');
+
+    await expectCycle(app, { startDate: '2026-10-01', status: 'closed', outcome: 'not_pregnant' });
+    await expectCycle(app, { id: activeCycle.id, status: 'active' });
+  });
+
+  it('requires an outcome', async () => {
+    await enterPastCycle();
+
+    await pressButton('Add past cycle');
+
+    expect(await screen.findByText(/^Choose/)).toBeOnTheScreen();
+  });
+
+  it('becomes active without its outcome when the date moves forward again', async () => {
+    const app = await enterPastCycle();
+    await chooseOption('Pregnant');
+
+    await pickDateTime('Start date', '2027-01-11');
+    await pressButton('Start cycle');
+    await chooseOption('Cancelled');
+    await pressButton('Close cycle');
+
+    await expectCycle(app, { startDate: '2027-01-11', status: 'active', outcome: null });
+  });
+});
+
 it('requires an outcome to close a cycle', async () => {
   await openCycleEditor([activeCycle], activeCycle.id);
 
@@ -115,6 +161,50 @@ it('stops the medicines that are switched off when a cycle closes', async () => 
   await pressButton('Close cycle');
 
   await waitFor(() => expect(getRunningPlanNames(app)).toEqual(['Lutinus']));
+});
+
+it('offers to stop the running medicines when the outcome changes', async () => {
+  const pregnantCycle = buildCycle({ id: activeCycle.id, status: 'closed', outcome: 'pregnant' });
+  const app = await openCycleEditor([pregnantCycle, ...medicines], pregnantCycle.id);
+  await chooseOption('Pregnancy loss');
+  await pressButton('Save cycle');
+
+  fireEvent(await screen.findByRole('switch', { name: 'Lutinus' }), 'valueChange', false);
+  await pressButton('Save');
+
+  await expectCycle(app, { outcome: 'pregnancy_loss' });
+  expect(getRunningPlanNames(app)).toEqual(['Gonal-f']);
+});
+
+describe('a cycle whose embryo was transferred in another cycle', () => {
+  const retrieval = buildIvfRecord({ cycleId: closedCycle.id });
+  const embryo = buildEmbryo({
+    ivfRecordId: retrieval.id,
+    status: 'transferred',
+    transferDate: '2027-01-10',
+    transferCycleId: activeCycle.id,
+  });
+  const records = [closedCycle, activeCycle, retrieval, embryo];
+
+  it.each([
+    ['retrieval', closedCycle.id],
+    ['transfer', activeCycle.id],
+  ])('keeps the step IVF in the cycle of the %s', async (_name, cycleId) => {
+    await openCycleEditor(records, cycleId);
+
+    await chooseOption('Timing');
+    await pressButton('Save cycle');
+
+    expect(await screen.findByText(/so it stays IVF/)).toBeOnTheScreen();
+  });
+
+  it('warns that its deletion erases that transfer', async () => {
+    await openCycleEditor(records, closedCycle.id);
+
+    await pressButton('Delete this cycle');
+
+    expect(await screen.findByText(/^1 transferred in another cycle/)).toBeOnTheScreen();
+  });
 });
 
 it('does not revert the outcome that the partner set while a label was edited offline', async () => {

@@ -9,17 +9,15 @@ import { useEditor } from '@components/form/useEditor';
 import { MissingRecordPage } from '@components/MissingRecordPage';
 import { Row } from '@components/ui/Row';
 import { RowGroup } from '@components/ui/RowGroup';
-import { buildActivateChange } from '@domain/cycles';
-import { buildSaveChanges, buildUpdateChanges } from '@domain/recordChanges';
-import type { Cycle, RecordChange } from '@domain/records';
 import { useActiveCycle, useCycles } from '@hooks/queries/useCycles';
 import { useCurrentDate } from '@hooks/useNow';
 import { getCycleTitle } from '@i18n/cycleText';
 import type { MainScreenProps } from '@navigation/types';
 import { CycleContents } from './components/CycleContents';
 import { CycleFields } from './components/CycleFields';
-import { createCycleFormValues, cycleFormSchema, toCycleFormValues } from './cycleForm';
-import { useCycleClosing } from './useCycleClosing';
+import { createCycleFormValues, isPastCycle, toCycleFormValues } from './cycleForm';
+import { useCycleChanges } from './useCycleChanges';
+import { useCycleSchema } from './useCycleSchema';
 
 export function CycleEditorScreen({
   route: { params },
@@ -28,48 +26,20 @@ export function CycleEditorScreen({
   const [defaultStartDate] = useState(useCurrentDate());
   const [latestCycle] = useCycles();
   const activeCycle = useActiveCycle();
-  const { requestClosing, closingSheet } = useCycleClosing();
+  const currentCycle = activeCycle ?? latestCycle;
   const { record: cycle, isDeleted, isMissing } = useEditedRecord('cycle', params?.cycleId);
+  const cycleChanges = useCycleChanges(cycle?.id);
   const editor = useEditor({
-    schema: cycleFormSchema,
+    schema: useCycleSchema(cycle, currentCycle),
     values: cycle
       ? toCycleFormValues(cycle)
       : createCycleFormValues(defaultStartDate, latestCycle?.step ?? null),
     records: cycle ? [cycle] : [],
     buildChanges: (fields) =>
-      cycle
-        ? buildUpdateChanges('cycle', cycle, fields)
-        : replaceActiveCycle(buildSaveChanges('cycle', undefined, { ...fields, status: 'active' })),
+      cycle ? cycleChanges.buildEdit(cycle, fields) : cycleChanges.buildCreation(fields),
   });
-
-  /** Precedes `changes`, which activate a cycle, with those that close the active one. */
-  async function replaceActiveCycle(changes: RecordChange[]): Promise<RecordChange[] | null> {
-    const closingChanges = activeCycle
-      ? await requestClosing(activeCycle, { isReplaced: true })
-      : [];
-    return closingChanges && [...closingChanges, ...changes];
-  }
-
-  function closeCycle(editedCycle: Cycle): void {
-    editor.submitWith(async (fields) => {
-      const closingChanges = await requestClosing(
-        { ...editedCycle, ...fields },
-        { isReplaced: false },
-      );
-      return (
-        closingChanges && [...buildUpdateChanges('cycle', editedCycle, fields), ...closingChanges]
-      );
-    });
-  }
-
-  function activateCycle(editedCycle: Cycle): void {
-    editor.submitWith((fields) =>
-      replaceActiveCycle([
-        ...buildUpdateChanges('cycle', editedCycle, fields),
-        buildActivateChange(editedCycle),
-      ]),
-    );
-  }
+  const isPast = !cycle && isPastCycle(editor.form.watch('startDate'), currentCycle);
+  const creationLabel = t(isPast ? 'cycles.editor.addPast' : 'cycles.editor.start');
 
   if (isMissing) {
     return <MissingRecordPage title={t('cycles.editor.title')} />;
@@ -79,9 +49,9 @@ export function CycleEditorScreen({
       editor={editor}
       title={t(cycle ? 'cycles.editor.title' : 'cycles.editor.newTitle')}
       subtitle={cycle && getCycleTitle(cycle)}
-      saveLabel={t(cycle ? 'cycles.editor.save' : 'cycles.editor.start')}
+      saveLabel={cycle ? t('cycles.editor.save') : creationLabel}
       isDeleted={isDeleted}>
-      <CycleFields control={editor.form.control} cycle={cycle} />
+      <CycleFields control={editor.form.control} cycle={cycle} isPast={isPast} />
       {cycle && (
         <>
           <RowGroup>
@@ -90,14 +60,18 @@ export function CycleEditorScreen({
                 icon={CircleCheck}
                 title={t('cycles.editor.close')}
                 detail={t('cycles.editor.closeDetail')}
-                onPress={() => closeCycle(cycle)}
+                onPress={() =>
+                  editor.submitWith((fields) => cycleChanges.buildClosing(cycle, fields))
+                }
               />
             ) : (
               <Row
                 icon={CirclePlay}
                 title={t('cycles.editor.activate')}
                 detail={t('cycles.editor.activateDetail')}
-                onPress={() => activateCycle(cycle)}
+                onPress={() =>
+                  editor.submitWith((fields) => cycleChanges.buildActivation(cycle, fields))
+                }
               />
             )}
           </RowGroup>
@@ -112,7 +86,7 @@ export function CycleEditorScreen({
           />
         </>
       )}
-      {closingSheet}
+      {cycleChanges.closingSheet}
     </EditorPage>
   );
 }

@@ -37,6 +37,31 @@ export const cycleFormSchema = z
 export type CycleFormValues = z.input<typeof cycleFormSchema>;
 export type CycleFormOutput = z.output<typeof cycleFormSchema>;
 
+/** For a cycle with a retrieval or a transfer, which only an IVF cycle can hold. */
+export const ivfCycleFormSchema = cycleFormSchema.refine(({ step }) => step === 'ivf', {
+  path: ['step'],
+  error: () => i18n.t('cycles.editor.hasIvfRecords'),
+});
+
+/** A new cycle that starts before `currentCycle` is history, and must not replace that cycle. */
+export function isPastCycle(startDate: string, currentCycle: Cycle | undefined): boolean {
+  return currentCycle !== undefined && startDate < currentCycle.startDate;
+}
+
+/** A past cycle requires an outcome. Any other becomes active, which clears the outcome. */
+export function createNewCycleSchema(
+  currentCycle: Cycle | undefined,
+): z.ZodType<CycleFormOutput, CycleFormValues> {
+  return cycleFormSchema
+    .refine(({ startDate, outcome }) => !isPastCycle(startDate, currentCycle) || outcome !== null, {
+      path: ['outcome'],
+      error: () => i18n.t('validation.choiceRequired'),
+    })
+    .transform((values) =>
+      isPastCycle(values.startDate, currentCycle) ? values : { ...values, outcome: null },
+    );
+}
+
 export function createCycleFormValues(startDate: string, step: CycleStep | null): CycleFormValues {
   return {
     step,

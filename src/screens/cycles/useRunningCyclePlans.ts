@@ -3,7 +3,7 @@ import type { MedicationPlan } from '@domain/records';
 import { useRecords } from '@hooks/queries/useRecords';
 import { useNow } from '@hooks/useNow';
 
-export function useRunningCyclePlans(cycleId: string): MedicationPlan[] {
+export function useRunningCyclePlans(cycleId: string | undefined): MedicationPlan[] {
   const plans = useRecords('medicationPlan').filter((plan) => plan.cycleId === cycleId);
   return listRunningPlans(plans, useRecords('medicationSchedule'), useNow());
 }

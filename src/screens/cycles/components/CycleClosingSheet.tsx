@@ -19,19 +19,20 @@ import { ContinuingPlans } from './ContinuingPlans';
 
 const closingFormSchema = z.object({ outcome: requiredChoiceSchema(CYCLE_OUTCOMES) });
 
+/**
+ * `replacement`: another cycle is about to become the active one. `outcomeChange`: the cycle is
+ * closed already, so only its medicines are asked about.
+ */
+export type ClosingReason = 'closing' | 'replacement' | 'outcomeChange';
+
 export interface CycleClosingSheetProps {
   cycle: Cycle;
-  /** Another cycle is about to become the active one. */
-  isReplaced: boolean;
+  reason: ClosingReason;
   /** Receives the changes that close the cycle, or null if the user cancels. */
   onAnswer: (changes: RecordChange[] | null) => void;
 }
 
-export function CycleClosingSheet({
-  cycle,
-  isReplaced,
-  onAnswer,
-}: CycleClosingSheetProps): ReactNode {
+export function CycleClosingSheet({ cycle, reason, onAnswer }: CycleClosingSheetProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const schedules = useRecords('medicationSchedule');
@@ -40,7 +41,7 @@ export function CycleClosingSheet({
   const [stoppedIds, setStoppedIds] = useState<string[]>([]);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(closingFormSchema),
-    defaultValues: { outcome: null },
+    defaultValues: { outcome: cycle.outcome },
   });
   const submit = handleSubmit(({ outcome }) => {
     const stopChanges = runningPlans
@@ -48,9 +49,13 @@ export function CycleClosingSheet({
       .flatMap((plan) => buildStopChanges(plan, schedules, clock.getNow()));
     onAnswer([buildCloseChange(cycle, outcome), ...stopChanges]);
   });
+  const asksOutcome = reason !== 'outcomeChange';
   const footer = (
     <>
-      <Button label={t('cycles.closing.confirm')} onPress={() => void submit()} />
+      <Button
+        label={t(asksOutcome ? 'cycles.closing.confirm' : 'common.save')}
+        onPress={() => void submit()}
+      />
       <Button variant="neutral" label={t('common.cancel')} onPress={() => onAnswer(null)} />
     </>
   );
@@ -58,18 +63,22 @@ export function CycleClosingSheet({
   return (
     <Sheet
       isVisible
-      title={t('cycles.closing.title', { title: getCycleTitle(cycle) })}
+      title={
+        asksOutcome
+          ? t('cycles.closing.title', { title: getCycleTitle(cycle) })
+          : t('cycles.closing.runningTitle')
+      }
       footer={footer}
       onClose={() => onAnswer(null)}>
-      <AppText color="textSecondary">
-        {t(isReplaced ? 'cycles.closing.replaceMessage' : 'cycles.closing.message')}
-      </AppText>
-      <ChoiceField
-        control={control}
-        name="outcome"
-        label={t('cycles.editor.outcome')}
-        options={getOutcomeOptions(cycle.step)}
-      />
+      <AppText color="textSecondary">{t(`cycles.closing.messages.${reason}`)}</AppText>
+      {asksOutcome && (
+        <ChoiceField
+          control={control}
+          name="outcome"
+          label={t('cycles.editor.outcome')}
+          options={getOutcomeOptions(cycle.step)}
+        />
+      )}
       {runningPlans.length > 0 && (
         <ContinuingPlans plans={runningPlans} stoppedIds={stoppedIds} onChange={setStoppedIds} />
       )}

@@ -25,13 +25,19 @@ export function CycleContents({ cycle }: { cycle: Cycle }): ReactNode {
   const { t } = useTranslation();
   const records = listDescendants(cycle, useRecordsGetter());
   const names = joinDetails(useRunningCyclePlans(cycle.id).map((plan) => plan.name));
-  const frozenCount = records.filter(
-    (record) => record.recordType === 'embryo' && record.status === 'frozen',
+  const embryos = records.filter((record) => record.recordType === 'embryo');
+  const frozenCount = embryos.filter(({ status }) => status === 'frozen').length;
+  const transferredElsewhereCount = embryos.filter(
+    ({ status, transferCycleId }) => status === 'transferred' && transferCycleId !== cycle.id,
   ).length;
   const details: Partial<Record<RecordType, string>> = {
     cost: formatYen(sumCosts(records.filter((record) => record.recordType === 'cost'))),
     medicationPlan: names && t('cycles.deletion.running', { names }),
-    embryo: frozenCount > 0 ? t('cycles.deletion.frozen', { count: frozenCount }) : undefined,
+    embryo: joinDetails([
+      frozenCount > 0 && t('cycles.deletion.frozen', { count: frozenCount }),
+      transferredElsewhereCount > 0 &&
+        t('cycles.deletion.transferredElsewhere', { count: transferredElsewhereCount }),
+    ]),
   };
 
   if (records.length === 0) {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@components/form/ChoiceField';
 import { DateTimeField } from '@components/form/DateTimeField';
@@ -14,10 +14,13 @@ interface CycleFieldsProps {
   control: Control<CycleFormValues, unknown, CycleFormOutput>;
   /** Undefined for a new cycle. */
   cycle: Cycle | undefined;
+  /** The new cycle starts before the current one, so it is saved as closed. */
+  isPast: boolean;
 }
 
-export function CycleFields({ control, cycle }: CycleFieldsProps): ReactNode {
+export function CycleFields({ control, cycle, isPast }: CycleFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const [step, outcome] = useWatch({ control, name: ['step', 'outcome'] });
   return (
     <>
       <ChoiceField
@@ -35,7 +38,7 @@ export function CycleFields({ control, cycle }: CycleFieldsProps): ReactNode {
         name="startDate"
         mode="date"
         label={t('cycles.editor.startDate')}
-        hint={t('cycles.editor.startDateHint')}
+        hint={t(isPast ? 'cycles.editor.pastHint' : 'cycles.editor.startDateHint')}
       />
       <TextField
         control={control}
@@ -44,12 +47,12 @@ export function CycleFields({ control, cycle }: CycleFieldsProps): ReactNode {
         placeholder={t('cycles.editor.labelPlaceholder')}
       />
       {cycle?.status === 'active' && <PredictionFields control={control} />}
-      {cycle?.status === 'closed' && (
+      {(cycle?.status === 'closed' || isPast) && (
         <ChoiceField
           control={control}
           name="outcome"
           label={t('cycles.editor.outcome')}
-          options={getOutcomeOptions(cycle.step)}
+          options={getOutcomeOptions(step, outcome)}
         />
       )}
     </>
