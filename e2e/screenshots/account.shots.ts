@@ -30,6 +30,9 @@ test('a linked couple and Settings', async ({ openPhone, capture, t }) => {
   const phone = await openPhone((await TestAccount.createCouple()).patient);
   await pressButton(phone, t('home.partner'));
   await capture(phone, 'partner-linked');
+  await pressText(phone, t('partner.handOver.label'));
+  await capture(phone, 'partner-hand-over');
+  await pressButton(phone, t('common.cancel'));
   await pressText(phone, t('partner.unlink.label'));
   await capture(phone, 'partner-unlink');
   await pressButton(phone, t('common.cancel'));
@@ -37,6 +40,18 @@ test('a linked couple and Settings', async ({ openPhone, capture, t }) => {
 
   await pressButton(phone, t('home.settings'));
   await capture(phone, 'settings');
+  await pressText(phone, 'Aoi');
+  await capture(phone, 'settings-name');
+  await pressButton(phone, t('common.save'));
+  await pressText(phone, t('settings.display.language'));
+  await capture(phone, 'settings-language');
+  await chooseOption(phone, t('settings.display.options.system'));
+  await pressText(phone, t('account.others.label'));
+  await capture(phone, 'settings-sign-out-others');
+  await pressButton(phone, t('common.cancel'));
+  await pressText(phone, t('account.signOut.label'));
+  await capture(phone, 'settings-sign-out');
+  await pressButton(phone, t('common.cancel'));
   await pressText(phone, t('account.deletion.label'));
   await capture(phone, 'settings-delete-account');
   await pressButton(phone, t('common.cancel'));
@@ -54,10 +69,13 @@ test('unsaved changes', async ({ openPhone, capture, t }) => {
   await phone.context().setOffline(true);
   await fillField(phone, t('cycles.editor.label'), 'Retrieval at the new clinic');
   await pressButton(phone, t('cycles.editor.save'));
-  await getText(phone, t('common.sync.savedLocally')).waitFor();
+  await getText(phone, t('common.sync.savedLocally')).first().waitFor();
   await partner.writeRecords([{ ...cycle, label: 'January retrieval' }]);
   await phone.context().setOffline(false);
 
   await pressText(phone, t('common.sync.rejected', { count: 1 }));
   await capture(phone, 'unsaved-changes');
+  await pressButton(phone, t('unsavedChanges.applyMine'));
+  await getText(phone, t('unsavedChanges.emptyTitle')).waitFor();
+  await capture(phone, 'unsaved-changes-empty');
 });

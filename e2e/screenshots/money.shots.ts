@@ -61,6 +61,15 @@ test('an empty Money tab', async ({ openPhone, capture, t }) => {
   const phone = await openPhone(await TestAccount.create('Aoi'));
   await pressTab(phone, t('common.tabs.Money'));
   await capture(phone, 'money-empty');
+
+  await phone.context().setOffline(true);
+  await pressButton(phone, t('money.addFirstCost'));
+  await fillField(phone, t('costs.amount'), '4200');
+  await getText(phone, t('common.note')).scrollIntoViewIfNeeded();
+  await capture(phone, 'cost-editor-solo');
+  await pressButton(phone, t('costs.save'));
+  await getText(phone, t('common.sync.savedLocally')).first().waitFor();
+  await capture(phone, 'money-offline');
 });
 
 test('one cycle and a negative net amount', async ({ openPhone, capture, t }) => {

@@ -47,12 +47,16 @@ export function findClaimGap(claim: Claim): ClaimGap | null {
   return getCountedAmount(claim) === null ? 'amount' : null;
 }
 
+export function isClaimSettled(status: ClaimStatus): boolean {
+  return status === 'paid' || status === 'rejected';
+}
+
 /** Claims in progress first, then paid and rejected ones; each by `appliedOn`, the latest first. */
 export function sortClaims(claims: readonly Claim[]): Claim[] {
   return sortBy(
     claims,
     ({ status, appliedOn, updatedAt, id }) => {
-      const isSettled = status === 'paid' || status === 'rejected';
+      const isSettled = isClaimSettled(status);
       return `${isSettled ? 0 : 1}${appliedOn ?? (isSettled ? updatedAt : MAX_DATE)}${id}`;
     },
     'descending',

@@ -15,9 +15,9 @@ export const claims = {
   },
   name: 'Name',
   namePlaceholders: {
-    public_subsidy: 'City subsidy',
-    private_insurance: 'Surgery benefit',
-    health_insurance: 'High-cost care benefit',
+    public_subsidy: 'e.g. City subsidy',
+    private_insurance: 'e.g. Surgery benefit',
+    health_insurance: 'e.g. High-cost care benefit',
   },
   status: 'Status',
   statuses: {

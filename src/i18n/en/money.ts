@@ -10,7 +10,7 @@ export const money = {
   },
   summary: {
     net: 'Out of pocket, all cycles',
-    paid: 'Paid',
+    spent: 'Spent',
     received: 'Received',
     activeCycle: 'This cycle',
     negativeNote: 'You’ve received more than the costs recorded here. Some costs may be missing.',
@@ -73,6 +73,10 @@ export const money = {
     form: 'Tax agency form',
     formDetail: 'Deductible costs, ready to paste into 医療費集計フォーム',
     incomplete: 'A claim is missing its costs or amount, so the reimbursed amounts may be too low.',
+    missingPayees_one:
+      '{{count}} deductible cost has no payee, which the tax agency’s form asks for.',
+    missingPayees_other:
+      '{{count}} deductible costs have no payee, which the tax agency’s form asks for.',
     estimated: 'The reimbursed amounts include claims that aren’t paid yet.',
     failed: 'Couldn’t share the file. Free up some storage and try again.',
   },

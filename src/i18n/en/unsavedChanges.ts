@@ -25,7 +25,7 @@ export const unsavedChanges = {
     server: 'Our server couldn’t save this.',
   },
   doseStates: {
-    pending: 'Not logged',
+    pending: 'Not recorded',
     done: 'Done',
     skipped: 'Skipped',
   },
@@ -105,7 +105,7 @@ export const unsavedChanges = {
     effectiveAt: 'Takes effect',
     scheduledAt: 'Due',
     state: 'Status',
-    doneAt: 'Logged',
+    doneAt: 'Time taken',
     appliedOn: 'Applied on',
     amountExpectedYen: 'Expected amount',
     amountReceivedYen: 'Received amount',

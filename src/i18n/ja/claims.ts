@@ -16,11 +16,11 @@ export const claims: Translation<typeof english> = {
     private_insurance: '手術給付金、先進医療給付金など',
     health_insurance: '高額療養費、付加給付など',
   },
-  name: '名前',
+  name: '制度・給付の名称',
   namePlaceholders: {
-    public_subsidy: '先進医療費の助成',
-    private_insurance: '手術給付金',
-    health_insurance: '高額療養費',
+    public_subsidy: '例：先進医療費の助成',
+    private_insurance: '例：手術給付金',
+    health_insurance: '例：高額療養費',
   },
   status: '状況',
   statuses: {

@@ -13,7 +13,7 @@ export const money: Translation<typeof english> = {
   },
   summary: {
     net: '実質の自己負担（全周期）',
-    paid: '支払い',
+    spent: '支払い',
     received: '受け取り',
     activeCycle: 'この周期',
     negativeNote:
@@ -39,12 +39,12 @@ export const money: Translation<typeof english> = {
     paid: '対象の医療費',
     reimbursed: '補填される金額',
     reimbursedEstimate: '補填額（見込み）',
-    threshold: '差し引く額',
+    threshold: '基準額',
     deduction: '控除額の目安',
     waiting: '保留中',
     capped: '控除額の上限は年{{amount}}です。',
     income: '総所得金額等（任意）',
-    incomeHint: '200万円未満なら、差し引く額は所得の5%になります。保存はされません。',
+    incomeHint: '200万円未満なら、基準額は所得の5%になります。保存はされません。',
     disclaimer:
       '治療の費用だけから計算した目安です。ご家族のほかの医療費も合算できます。控除額は所得から引かれる金額で、還付される金額ではありません。',
     gaps: {
@@ -75,6 +75,8 @@ export const money: Translation<typeof english> = {
     formDetail: '国税庁の様式に貼り付け',
     incomplete:
       '対象の費用や金額が未入力の申請があるため、補填される金額が実際より少ない可能性があります。',
+    missingPayees_other:
+      '支払先が未入力の費用が{{count}}件あります。国税庁の様式には支払先が必要です。',
     estimated: '補填される金額には、まだ入金されていない見込み額が含まれます。',
     failed: 'ファイルを共有できませんでした。空き容量を確認して、もう一度お試しください。',
   },

@@ -5,7 +5,7 @@ export const settings: Translation<typeof english> = {
   title: '設定',
   version: 'Tomoni {{version}}',
   changeName: '表示名を変更',
-  subscription: 'サブスクリプション',
+  subscription: 'プラン',
   freeTier: '無料プラン',
   notifications: {
     title: '通知',

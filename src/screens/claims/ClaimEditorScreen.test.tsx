@@ -69,6 +69,14 @@ it('hides the received amount and its error when the status changes back', async
   expect(screen.queryByLabelText('Received amount')).not.toBeOnTheScreen();
 });
 
+it('hides the expected amount of a paid claim', async () => {
+  await openClaimEditor(claim.id);
+
+  await chooseOption('Paid');
+
+  expect(screen.queryByLabelText('Expected amount')).not.toBeOnTheScreen();
+});
+
 it('suggests the expected amount as the received amount', async () => {
   const app = await openClaimEditor(claim.id);
 

@@ -9,7 +9,7 @@ import { TextField } from '@components/form/TextField';
 import { useEditedRecord } from '@components/form/useEditedRecord';
 import { useEditor } from '@components/form/useEditor';
 import { MissingRecordPage } from '@components/MissingRecordPage';
-import { CLAIM_KINDS, CLAIM_STATUSES } from '@domain/claims';
+import { CLAIM_KINDS, CLAIM_STATUSES, isClaimSettled } from '@domain/claims';
 import { buildSaveChanges } from '@domain/recordChanges';
 import { collectSuggestions } from '@domain/suggestions';
 import { useActiveCycle } from '@hooks/queries/useCycles';
@@ -39,6 +39,8 @@ export function ClaimEditorScreen({ route }: MainScreenProps<'ClaimEditor'>): Re
   ]);
   // An invalid amount stays visible after the status changes, because it still blocks saving.
   const showsReceivedAmount = status === 'paid' || formState.errors.amountReceivedYen !== undefined;
+  const showsExpectedAmount =
+    !isClaimSettled(status) || formState.errors.amountExpectedYen !== undefined;
 
   if (isMissing) {
     return <MissingRecordPage title={t('claims.title')} />;
@@ -83,15 +85,17 @@ export function ClaimEditorScreen({ route }: MainScreenProps<'ClaimEditor'>): Re
           suggestions={expectedText ? [expectedText] : []}
         />
       )}
-      <TextField
-        control={control}
-        name="amountExpectedYen"
-        label={t('claims.amountExpected')}
-        hint={t('claims.expectedHint')}
-        placeholder={t('common.optional')}
-        unit={t('costs.yen')}
-        inputMode="numeric"
-      />
+      {showsExpectedAmount && (
+        <TextField
+          control={control}
+          name="amountExpectedYen"
+          label={t('claims.amountExpected')}
+          hint={t('claims.expectedHint')}
+          placeholder={t('common.optional')}
+          unit={t('costs.yen')}
+          inputMode="numeric"
+        />
+      )}
       {(status !== 'planned' || appliedOn !== null) && (
         <DateTimeField
           control={control}

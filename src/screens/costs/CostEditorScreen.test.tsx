@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildCost, buildCycle } from '@test/factories';
-import { openScreen, renderApp } from '@test/renderApp';
-import { fillField, pressButton, runAndFlush } from '@test/userActions';
+import { buildCost, buildCycle, buildVisit } from '@test/factories';
+import { openScreen, renderApp, type TestApp } from '@test/renderApp';
+import { fillField, pickDateTime, pressButton, runAndFlush } from '@test/userActions';
 
 const cycle = buildCycle();
 const cost = buildCost({ cycleId: cycle.id, amountYen: 5000, payee: 'Sakura Clinic' });
@@ -53,6 +53,46 @@ it('saves a new cost without a cycle after the partner deletes the selected one'
   await waitFor(() => expect(server.getRecords(user, 'cost')).toMatchObject([{ cycleId: null }]));
 });
 
+describe('a new cost with an earlier payment date', () => {
+  const earlierCycle = buildCycle({
+    startDate: '2026-04-08',
+    status: 'closed',
+    outcome: 'cancelled',
+  });
+
+  async function openNewCost() {
+    const app = await renderApp({ records: [earlierCycle, buildCycle()] });
+    openScreen('CostEditor');
+    await fillField('Amount', '900');
+    return app;
+  }
+
+  async function expectSavedCycleId({ server, user }: TestApp, cycleId: string | null) {
+    await pressButton('Save cost');
+    await waitFor(() => expect(server.getRecords(user, 'cost')).toMatchObject([{ cycleId }]));
+  }
+
+  it.each([
+    ['2026-04-30', earlierCycle.id],
+    ['2026-04-07', null],
+  ])('belongs to the cycle that ran on %s', async (date, expectedCycleId) => {
+    const app = await openNewCost();
+
+    await pickDateTime('Payment date', date);
+
+    await expectSavedCycleId(app, expectedCycleId);
+  });
+
+  it('keeps the choice that the user made for the cycle', async () => {
+    const app = await openNewCost();
+    await pressButton('Clear Cycle');
+
+    await pickDateTime('Payment date', '2026-04-30');
+
+    await expectSavedCycleId(app, null);
+  });
+});
+
 it('shows the error under a refused amount', async () => {
   await openCostEditor();
 
@@ -68,6 +108,18 @@ it('suggests an earlier payee', async () => {
   await pressButton('Sakura Clinic');
 
   expect(screen.getByLabelText('Paid to')).toHaveDisplayValue('Sakura Clinic');
+});
+
+it('suggests the clinic of a visit as the payee', async () => {
+  const visitCycle = buildCycle();
+  await renderApp({
+    records: [visitCycle, buildVisit({ cycleId: visitCycle.id, clinic: 'Ume Clinic' })],
+  });
+  openScreen('CostEditor');
+
+  await pressButton('Ume Clinic');
+
+  expect(screen.getByLabelText('Paid to')).toHaveDisplayValue('Ume Clinic');
 });
 
 it('asks before discarding typed input', async () => {

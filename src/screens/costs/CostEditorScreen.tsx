@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CostCategoryFields } from '@components/form/CostCategoryFields';
 import { CycleField } from '@components/form/CycleField';
@@ -24,14 +24,27 @@ export function CostEditorScreen({ route: { params } }: MainScreenProps<'CostEdi
   const [defaultDate] = useState(useCurrentDate());
   const activeCycle = useActiveCycle();
   const cycles = useCycles();
+  const [paymentDate, setPaymentDate] = useState(defaultDate);
+  // `useEditor` applies a changed default only to a field that the user has not edited.
+  const defaultCycle =
+    paymentDate === defaultDate
+      ? activeCycle
+      : cycles.find(({ startDate }) => startDate <= paymentDate);
   const costs = useRecords('cost');
-  const payees = useMemo(() => collectSuggestions(costs, (cost) => cost.payee), [costs]);
+  const visits = useRecords('visit');
+  const payees = useMemo(
+    () =>
+      collectSuggestions([...costs, ...visits], (record) =>
+        record.recordType === 'cost' ? record.payee : record.clinic,
+      ),
+    [costs, visits],
+  );
   const { record: cost, isDeleted, isMissing } = useEditedRecord('cost', params?.costId);
   const editor = useEditor({
     schema: costFormSchema,
     values: cost
       ? toCostFormValues(cost)
-      : createCostFormValues(defaultDate, params?.cycleId ?? activeCycle?.id ?? null),
+      : createCostFormValues(defaultDate, params?.cycleId ?? defaultCycle?.id ?? null),
     records: cost ? [cost] : [],
     buildChanges: (fields) =>
       buildSaveChanges('cost', cost, {
@@ -41,7 +54,16 @@ export function CostEditorScreen({ route: { params } }: MainScreenProps<'CostEdi
         visitId: cost?.visitId ?? null,
       }),
   });
-  const { control } = editor.form;
+  const { control, subscribe } = editor.form;
+  useEffect(
+    () =>
+      subscribe({
+        name: 'date',
+        formState: { values: true },
+        callback: ({ values }) => setPaymentDate(values.date),
+      }),
+    [subscribe],
+  );
 
   if (isMissing) {
     return <MissingRecordPage title={t('costs.title')} />;

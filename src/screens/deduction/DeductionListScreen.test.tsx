@@ -72,6 +72,14 @@ it('warns before sharing while a claim is incomplete', async () => {
   expect(screen.getByText(/reimbursed amounts may be too low/)).toBeOnTheScreen();
 });
 
+it('warns before sharing while a cost has no payee', async () => {
+  await openDeductionList([{ ...cost, payee: '' }]);
+
+  await pressButton('Share as CSV');
+
+  expect(screen.getByText(/^1 deductible cost has no payee/)).toBeOnTheScreen();
+});
+
 it.each([
   [/Full list/, 'tomoni-costs-2026.csv'],
   [/Tax agency form/, 'tomoni-tax-form-2026.csv'],

@@ -29,7 +29,7 @@ function getFigure(label: string) {
 
 it.each([
   ['Out of pocket, all cycles', /¥250,000/],
-  ['Paid', /¥350,000/],
+  ['Spent', /¥350,000/],
   ['Received', /¥100,000/],
   ['This cycle', /¥300,000/],
 ])('shows the figure "%s"', async (label, expectedAmount) => {

@@ -31,6 +31,9 @@ export function ExportSheet({ deduction, isVisible, onClose }: ExportSheetProps)
   const roles = ROLES.filter((role) =>
     deduction.rows.some(({ cost }) => cost.recipientRole === role),
   );
+  const missingPayeeCount = deduction.rows.filter(
+    ({ cost }) => cost.isDeductible && cost.payee === '',
+  ).length;
   const showToast = useShowToast();
 
   function shareFile(buildFile: FileBuilder): void {
@@ -72,6 +75,13 @@ export function ExportSheet({ deduction, isVisible, onClose }: ExportSheetProps)
       </RowGroup>
       {deduction.incompleteClaims.length > 0 && (
         <Notice tone="warning" icon={TriangleAlert} message={t('money.export.incomplete')} />
+      )}
+      {missingPayeeCount > 0 && (
+        <Notice
+          tone="warning"
+          icon={TriangleAlert}
+          message={t('money.export.missingPayees', { count: missingPayeeCount })}
+        />
       )}
       {deduction.isEstimate && <Notice message={t('money.export.estimated')} />}
     </Sheet>

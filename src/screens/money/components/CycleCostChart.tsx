@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@components/ui/AppText';
 import { Card } from '@components/ui/Card';
 import { SectionTitle } from '@components/ui/SectionTitle';
@@ -12,28 +11,32 @@ import { groupCostsByCycle, sumCosts } from '@domain/costs';
 import type { Cost, Cycle } from '@domain/records';
 import { useCycles } from '@hooks/queries/useCycles';
 import { getCostGroupTitle } from '@i18n/costText';
-import { formatNumber, formatYen, joinDetails } from '@i18n/format';
+import { formatDate, formatNumber, formatYen, joinDetails } from '@i18n/format';
 import { spacing, typography } from '@theme/tokens';
 import { useTheme } from '@theme/useTheme';
 import { getBarHeight, getColumnWidth, MAX_BAR_HEIGHT } from '../chartLayout';
 import { EdgeFade } from './EdgeFade';
-
-const BAR_WIDTH = 44;
-const BAR_RADIUS = 6;
 
 /** One bar for each cycle, the latest on the right. It scrolls when the bars do not fit. */
 export function CycleCostChart({ costs }: { costs: readonly Cost[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
-  const scrollViewRef = useRef<ScrollView>(null);
+  const cycles = useCycles();
   const [viewportWidth, setViewportWidth] = useState(0);
-  const [hasEarlierColumns, setHasEarlierColumns] = useState(false);
-  const columns = groupCostsByCycle(costs, useCycles())
-    .map((group) => ({ cycle: group.cycle, amountYen: sumCosts(group.costs) }))
-    .reverse();
+  const [isAtEarliestColumn, setIsAtEarliestColumn] = useState(false);
+
+  const columns = useMemo(
+    () =>
+      groupCostsByCycle(costs, cycles).map((group) => ({
+        cycle: group.cycle,
+        amountYen: sumCosts(group.costs),
+      })),
+    [costs, cycles],
+  );
   const maxAmountYen = Math.max(...columns.map((column) => column.amountYen));
   const width = getColumnWidth({ viewportWidth, columnCount: columns.length, fontScale });
+  const maxScrollOffset = width * columns.length - viewportWidth;
 
   return (
     <Card>
@@ -48,25 +51,30 @@ export function CycleCostChart({ costs }: { costs: readonly Cost[] }): ReactNode
         }
       />
       <View>
-        <ScrollView
-          ref={scrollViewRef}
+        <FlatList
           horizontal
-          scrollEventThrottle={16}
-          onScroll={(event) => setHasEarlierColumns(event.nativeEvent.contentOffset.x > 1)}
+          inverted
+          data={columns}
+          initialNumToRender={6}
+          windowSize={3}
+          showsHorizontalScrollIndicator={false}
+          keyExtractor={({ cycle }) => cycle?.id ?? 'unassigned'}
+          getItemLayout={(_, index) => ({ length: width, offset: width * index, index })}
           onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
-          onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}>
-          {columns.map(({ cycle, amountYen }) => (
+          onScroll={(event) =>
+            setIsAtEarliestColumn(event.nativeEvent.contentOffset.x >= maxScrollOffset - 1)
+          }
+          renderItem={({ item: { cycle, amountYen } }) => (
             <ChartColumn
-              key={cycle?.id ?? 'unassigned'}
               cycle={cycle}
               amountYen={amountYen}
               width={width}
               barHeight={getBarHeight(amountYen, maxAmountYen)}
               onPress={() => navigation.navigate('CostList', { cycleId: cycle?.id })}
             />
-          ))}
-        </ScrollView>
-        {hasEarlierColumns && <EdgeFade />}
+          )}
+        />
+        {maxScrollOffset > 1 && !isAtEarliestColumn && <EdgeFade />}
       </View>
     </Card>
   );
@@ -97,17 +105,15 @@ function ChartColumn({ cycle, amountYen, width, barHeight, onPress }: ChartColum
         <AppText variant="tab" color={textColor}>
           {formatNumber(amountYen)}
         </AppText>
-        <Svg width={BAR_WIDTH} height={barHeight}>
-          <Rect
-            width={BAR_WIDTH}
-            height={barHeight}
-            rx={Math.min(BAR_RADIUS, barHeight / 2)}
-            fill={isActive ? colors.primary : inactiveColor}
-          />
-        </Svg>
+        <View
+          style={[
+            styles.bar,
+            { height: barHeight, backgroundColor: isActive ? colors.primary : inactiveColor },
+          ]}
+        />
       </View>
       <AppText variant="tab" color={textColor} align="center" numberOfLines={2}>
-        {title}
+        {cycle && cycle.label === null ? formatDate(cycle.startDate, 'shortMonth') : title}
       </AppText>
     </Touchable>
   );
@@ -115,5 +121,6 @@ function ChartColumn({ cycle, amountYen, width, barHeight, onPress }: ChartColum
 
 const styles = StyleSheet.create({
   column: { gap: spacing.xs, paddingBottom: spacing.xs },
+  bar: { width: 44, borderRadius: 6 },
   plot: { alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs },
 });

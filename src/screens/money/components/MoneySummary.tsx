@@ -22,15 +22,15 @@ export function MoneySummary({ costs, claims }: MoneySummaryProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const activeCycle = useActiveCycle();
-  const paidYen = sumCosts(costs);
+  const spentYen = sumCosts(costs);
   const receivedYen = sumReceived(claims);
-  const netYen = paidYen - receivedYen;
+  const netYen = spentYen - receivedYen;
   const lastEditedCost = findLastEditedCost(costs);
   return (
     <>
       <TotalCard label={t('money.summary.net')} amountYen={netYen}>
         <HStack wrap align="flex-start" style={styles.figures}>
-          <Figure label={t('money.summary.paid')} amountYen={paidYen} />
+          <Figure label={t('money.summary.spent')} amountYen={spentYen} />
           <Figure label={t('money.summary.received')} amountYen={receivedYen} />
           {activeCycle && (
             <Figure
