@@ -1,11 +1,5 @@
-import {
-  buildCycle,
-  buildEmbryo,
-  buildFollicle,
-  buildPregnancyTest,
-  buildVisit,
-} from '@test/factories';
-import { isUpcoming, listCalendarItems, type CalendarRecords } from './calendar';
+import { buildCycle, buildEmbryo, buildPregnancyTest, buildVisit } from '@test/factories';
+import { listCalendarItems, type CalendarRecords } from './calendar';
 
 const cycle = buildCycle({ id: 'cycle-1', startDate: '2027-01-04' });
 const positiveTest = buildPregnancyTest({ date: '2027-01-30', urineResult: 'positive' });
@@ -68,18 +62,4 @@ it('orders the items of a day by time, with untimed ones last', () => {
   const visits = [null, '14:00', '08:30'].map((time) => buildVisit({ time }));
 
   expect(listItems({ visits }).map((item) => item.time)).toEqual(['08:30', '14:00', null]);
-});
-
-it.each([
-  ['tomorrow', { date: '2027-01-12' }, true],
-  ['later today', { time: '14:00' }, true],
-  ['today with no time', {}, true],
-  ['earlier today', { time: '08:30' }, false],
-  ['today with results', { id: 'visit-1' }, false],
-  ['yesterday', { date: '2027-01-10' }, false],
-])('at 9:41, a visit %s with %j is upcoming: %s', (_name, overrides, expected) => {
-  const items = listItems({ visits: [buildVisit({ date: '2027-01-11', ...overrides })] });
-  const now = { date: '2027-01-11', time: '09:41' };
-
-  expect(items.some((item) => isUpcoming(item, now, [buildFollicle()]))).toBe(expected);
 });

@@ -1,5 +1,10 @@
 import { buildEmbryo, buildIvfRecord } from '@test/factories';
-import { buildUndoTransferChanges, getDefaultStage, listTransfers } from './embryos';
+import {
+  buildUndoTransferChanges,
+  fillFrozenCounts,
+  getDefaultStage,
+  listTransfers,
+} from './embryos';
 
 function buildTransferredEmbryo(id: string, transferDate: string) {
   return buildEmbryo({ id, status: 'transferred', transferDate, transferCycleId: 'cycle-1' });
@@ -38,4 +43,18 @@ it.each([
   expect(changes).toMatchObject([
     { fields: { status, transferDate: null, transferCycleId: null } },
   ]);
+});
+
+it.each([
+  [null, 2],
+  [5, 5],
+])('shows a frozen count of %s as %d with one frozen and one thawed embryo', (frozen, expected) => {
+  const ivfRecord = buildIvfRecord({ id: 'ivfRecord-1', retrievalDate: '2027-01-09', frozen });
+  const embryos = [
+    buildEmbryo({ status: 'frozen' }),
+    buildTransferredEmbryo('thawed', '2027-03-15'),
+    buildTransferredEmbryo('fresh', '2027-01-14'),
+  ];
+
+  expect(fillFrozenCounts([ivfRecord], embryos)).toMatchObject([{ frozen: expected }]);
 });

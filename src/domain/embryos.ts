@@ -81,6 +81,23 @@ export function buildUndoTransferChanges(
   );
 }
 
+/** Gives each record whose frozen count is null the count of its embryos that are or were frozen. */
+export function fillFrozenCounts(
+  ivfRecords: readonly IvfRecord[],
+  embryos: readonly Embryo[],
+): IvfRecord[] {
+  const frozenEmbryos = embryos.filter(
+    (embryo) =>
+      embryo.status === 'frozen' ||
+      (embryo.status === 'transferred' && !isFreshTransfer(embryo, ivfRecords)),
+  );
+  const embryosByRecordId = groupBy(frozenEmbryos, ({ ivfRecordId }) => ivfRecordId);
+  return ivfRecords.map((ivfRecord) => ({
+    ...ivfRecord,
+    frozen: ivfRecord.frozen ?? embryosByRecordId.get(ivfRecord.id)?.length ?? null,
+  }));
+}
+
 /** The earlier status is not stored. A fresh embryo is transferred `day` days after retrieval. */
 function isFreshTransfer(embryo: Embryo, ivfRecords: readonly IvfRecord[]): boolean {
   const ivfRecord = ivfRecords.find(({ id }) => id === embryo.ivfRecordId);

@@ -98,3 +98,13 @@ it.each([
 it('shows no age after 42 weeks', () => {
   expect(getProgress('2027-12-16', [positiveTest])?.gestationalAge).toBeNull();
 });
+
+it.each<[string, Partial<PregnancyTest>, number | null]>([
+  ['a negative urine test', { urineResult: 'negative' }, 9],
+  ['an hCG of 120', { kind: 'blood', hcg: 120 }, 9],
+  ['an hCG of 0.8', { kind: 'blood', hcg: 0.8 }, null],
+])('after %s, %j, the days since the transfer are %s', (_name, fields, expectedDays) => {
+  const test = buildPregnancyTest({ date: '2027-03-24', ...fields });
+
+  expect(getProgress('2027-03-24', [test])?.daysSinceTransfer).toBe(expectedDays);
+});

@@ -12,8 +12,8 @@ export interface GestationalAge {
 }
 
 export interface TransferProgress {
-  /** Zero on the day of the transfer. */
-  daysSinceTransfer: number;
+  /** Zero on the day of the transfer. Null once the clinic's results are not positive. */
+  daysSinceTransfer: number | null;
   gestationalAge: GestationalAge | null;
 }
 
@@ -35,11 +35,18 @@ export function getTransferProgress(
   const laterResults = records.testResults.filter(
     (result) => result.cycleId === cycle.id && result.date >= transfer.date && result.date <= date,
   );
+  const isPositive = hasPositiveResult(laterResults);
+  const hasClinicResult = laterResults.some(
+    ({ hcg, heartbeat }) => hcg !== null || heartbeat === 'yes',
+  );
   const showsAge =
     (cycle.outcome === null || cycle.outcome === 'pregnant') &&
     dayCount <= MAX_GESTATIONAL_DAYS &&
-    hasPositiveResult(laterResults);
-  return { daysSinceTransfer, gestationalAge: showsAge ? toGestationalAge(dayCount) : null };
+    isPositive;
+  return {
+    daysSinceTransfer: hasClinicResult && !isPositive ? null : daysSinceTransfer,
+    gestationalAge: showsAge ? toGestationalAge(dayCount) : null,
+  };
 }
 
 function toGestationalAge(dayCount: number): GestationalAge {

@@ -1,15 +1,16 @@
 import { useMemo } from 'react';
-import { useServices } from '@context/ServicesContext';
-import { isUpcoming, listCalendarItems, type CalendarItem } from '@domain/calendar';
-import { getTimeInZone } from '@domain/dates';
-import { useCurrentDate, useNow } from '@hooks/useNow';
+import { listCalendarItems, type CalendarItem } from '@domain/calendar';
+import { listPendingItems } from '@domain/pendingItems';
+import { useCurrentDate } from '@hooks/useNow';
+import { useActiveCycle } from './useCycles';
 import { useRecords } from './useRecords';
+import { useRetrievals } from './useRetrievals';
 
 export function useCalendarItems(): CalendarItem[] {
   const cycles = useRecords('cycle');
   const visits = useRecords('visit');
   const labValues = useRecords('labValue');
-  const ivfRecords = useRecords('ivfRecord');
+  const ivfRecords = useRetrievals();
   const embryos = useRecords('embryo');
   const pregnancyTests = useRecords('pregnancyTest');
   const calendarEvents = useRecords('calendarEvent');
@@ -28,18 +29,16 @@ export function useCalendarItems(): CalendarItem[] {
   );
 }
 
-/** The calendar items that are still ahead, the earliest first. */
-export function useUpcomingItems(): CalendarItem[] {
-  const { locale } = useServices();
+/** The calendar items that Home lists, the earliest first. */
+export function usePendingItems(): CalendarItem[] {
   const items = useCalendarItems();
   const follicles = useRecords('follicle');
   const labValues = useRecords('labValue');
   const semenAnalyses = useRecords('semenAnalysis');
-  const date = useCurrentDate();
-  const now = useNow();
+  const currentDate = useCurrentDate();
+  const activeCycleId = useActiveCycle()?.id;
   return useMemo(() => {
-    const time = getTimeInZone(now, locale.getTimeZone());
     const visitResults = [...follicles, ...labValues, ...semenAnalyses];
-    return items.filter((item) => isUpcoming(item, { date, time }, visitResults));
-  }, [date, follicles, items, labValues, locale, now, semenAnalyses]);
+    return listPendingItems(items, { currentDate, activeCycleId, visitResults });
+  }, [activeCycleId, currentDate, follicles, items, labValues, semenAnalyses]);
 }

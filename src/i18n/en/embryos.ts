@@ -20,7 +20,7 @@ export const embryos = {
     frozen: 'Frozen',
     fresh: 'Fresh',
     transferred: 'Transferred',
-    discarded: 'Discarded',
+    discarded: 'Stopped or discarded',
   },
   retrievedOn: 'Retrieved {{date}}',
   transferredOn: 'Transferred {{date}}',

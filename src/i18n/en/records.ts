@@ -37,6 +37,7 @@ export const records = {
     day: 'Day',
     beforeStart: 'Before',
     periodStarted: 'Period started',
+    outcome: 'Outcome of this cycle',
     retrieval: 'Egg retrieval',
     transfer: 'Embryo transfer',
     scheduled: 'Scheduled',

@@ -61,6 +61,7 @@ export const visits = {
     title: 'Semen analysis',
     removeTitle: 'Remove the semen analysis?',
     concentrationHint: 'Millions per mL',
+    checkUnit: 'Check the unit of the concentration. This field is in millions per mL.',
     fields: {
       volumeMl: 'Volume',
       concentrationMPerMl: 'Concentration',

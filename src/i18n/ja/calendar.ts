@@ -31,8 +31,8 @@ export const calendar: Translation<typeof english> = {
     visitDetail: '予約や検査の結果',
     event: '予定',
     eventDetail: 'そのほかの予定やメモ',
-    expectedOvulation: '排卵予定日にする',
-    expectedPeriod: '生理予定日にする',
+    expectedOvulation: '排卵の予測日にする',
+    expectedPeriod: '生理の予測日にする',
     predictionDetail: '{{date}}から変更',
   },
   next: {

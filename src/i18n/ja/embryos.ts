@@ -19,7 +19,7 @@ export const embryos: Translation<typeof english> = {
     blastocyst: '胚盤胞',
   },
   statuses: {
-    frozen: '凍結中',
+    frozen: '凍結保存中',
     fresh: '新鮮胚',
     transferred: '移植済み',
     discarded: '培養中止・廃棄',
@@ -64,7 +64,7 @@ export const embryos: Translation<typeof english> = {
     },
     method: '受精方法',
     methods: {
-      conventional: 'ふりかけ',
+      conventional: 'ふりかけ法',
       icsi: '顕微授精',
       split: 'スプリット',
     },
@@ -78,8 +78,7 @@ export const embryos: Translation<typeof english> = {
     transferDetail: 'この記録を保存して進みます',
     delete: 'この記録を削除',
     deleteTitle: 'この採卵・培養の記録を削除しますか？',
-    deleteMessage_other:
-      '{{count}}個の胚と、その移植の記録も削除されます。元に戻すことはできません。',
+    deleteMessage_other: '{{count}}個の胚と、その移植の記録も削除されます。元に戻せません。',
   },
   embryo: {
     add: '胚を追加',
@@ -91,7 +90,7 @@ export const embryos: Translation<typeof english> = {
     gradePlaceholder: '報告書の表記のまま',
     gradeError:
       '4ABのように、1〜6の数字とA〜Cの2文字で入力してください。ほかの表記は、発育段階を変えると入力できます。',
-    changeTransfer: '移植を変更・取り消す',
+    changeTransfer: '移植の変更・取り消し',
     remove: 'この胚を削除',
     removeTitle: 'この胚を削除しますか？',
     removeMessage: '記録を保存すると削除されます。',

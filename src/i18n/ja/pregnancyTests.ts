@@ -34,7 +34,7 @@ export const pregnancyTests: Translation<typeof english> = {
   heartbeats: {
     yes: '確認できた',
     no: '確認できず',
-    unchecked: '未検査',
+    unchecked: '調べていない',
   },
   heartbeatSummaries: {
     yes: '心拍を確認',

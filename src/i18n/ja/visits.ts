@@ -63,6 +63,7 @@ export const visits: Translation<typeof english> = {
     title: '精液検査',
     removeTitle: '精液検査を削除しますか？',
     concentrationHint: '4,500万なら45',
+    checkUnit: '精子濃度の単位は「百万/mL」です。結果が4,500万/mLなら、45と入力してください。',
     fields: {
       volumeMl: '精液量',
       concentrationMPerMl: '精子濃度',
@@ -85,7 +86,7 @@ export const visits: Translation<typeof english> = {
   },
   delete: 'この通院を削除',
   deleteTitle: 'この通院を削除しますか？',
-  deleteMessage: '検査結果もすべてのスマートフォンから削除されます。元には戻せません。',
+  deleteMessage: '検査結果もすべての端末から削除されます。元に戻せません。',
   deleteMessageWithCosts:
-    '検査結果もすべてのスマートフォンから削除されます。費用（{{amount}}）は記録に残ります。',
+    '検査結果もすべての端末から削除されます。費用（{{amount}}）は記録に残ります。',
 };

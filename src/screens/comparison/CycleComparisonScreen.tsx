@@ -6,6 +6,7 @@ import { ChipRow } from '@components/ui/ChipRow';
 import { CYCLE_STEPS, type CycleStep } from '@domain/cycles';
 import { useCycles } from '@hooks/queries/useCycles';
 import { useRecords } from '@hooks/queries/useRecords';
+import { useRetrievals } from '@hooks/queries/useRetrievals';
 import { useVisitDetails } from '@hooks/queries/useVisitDetails';
 import { NoCycleState } from '@screens/records/components/NoCycleState';
 import { ComparisonTable } from './components/ComparisonTable';
@@ -15,7 +16,7 @@ export function CycleComparisonScreen(): ReactNode {
   const { t } = useTranslation();
   const cycles = useCycles();
   const visits = useVisitDetails();
-  const ivfRecords = useRecords('ivfRecord');
+  const ivfRecords = useRetrievals();
   const embryos = useRecords('embryo');
   const costs = useRecords('cost');
   const [selectedStep, setSelectedStep] = useState<CycleStep | 'all'>('all');

@@ -35,3 +35,12 @@ it('lists the embryos of other cycles too', async () => {
 
   expect(screen.getByRole('button', { name: /^4AB/ })).toHaveTextContent(/Retrieved Oct 18, 2026/);
 });
+
+it('shows the latest retrieval in a cycle that has none', async () => {
+  await openEmbryos([
+    buildCycle({ id: 'cycle-0', startDate: '2026-10-05', status: 'closed', outcome: 'freeze_all' }),
+    buildIvfRecord({ cycleId: 'cycle-0', retrievalDate: '2026-10-18' }),
+  ]);
+
+  expect(screen.getByText('Oct 18, 2026')).toBeOnTheScreen();
+});

@@ -12,6 +12,7 @@ import { EMBRYO_STATUSES, isTransferable, sortEmbryos } from '@domain/embryos';
 import type { Embryo } from '@domain/records';
 import { useActiveCycle } from '@hooks/queries/useCycles';
 import { useRecord, useRecords } from '@hooks/queries/useRecords';
+import { useRetrievals } from '@hooks/queries/useRetrievals';
 import { EmbryoRow } from './components/EmbryoRow';
 import { RetrievalProgressCard } from './components/RetrievalProgressCard';
 
@@ -20,17 +21,16 @@ interface EmbryosViewProps {
   header?: ReactNode;
 }
 
-/** The retrievals of the cycle `cycleId`, then the embryos of every cycle by status. */
+/** The retrievals of the cycle `cycleId`, or else the latest one, then all embryos by status. */
 export function EmbryosView({ cycleId, header }: EmbryosViewProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const cycle = useRecord('cycle', cycleId);
   const activeCycle = useActiveCycle();
   const embryos = sortEmbryos(useRecords('embryo'));
-  const ivfRecords = sortBy(
-    useRecords('ivfRecord').filter((ivfRecord) => ivfRecord.cycleId === cycleId),
-    (ivfRecord) => ivfRecord.retrievalDate,
-  );
+  const allRecords = sortBy(useRetrievals(), ({ retrievalDate }) => retrievalDate);
+  const ivfRecords = allRecords.filter((ivfRecord) => ivfRecord.cycleId === cycleId);
+  const chartedRecords = ivfRecords.length > 0 ? ivfRecords : allRecords.slice(-1);
   const transferCycleId = activeCycle?.step === 'ivf' ? activeCycle.id : cycleId;
   const groups = EMBRYO_STATUSES.map((status) => {
     const data = embryos.filter((embryo) => embryo.status === status);
@@ -49,7 +49,7 @@ export function EmbryosView({ cycleId, header }: EmbryosViewProps): ReactNode {
   const listHeader = (
     <>
       {header}
-      {ivfRecords.map((ivfRecord) => (
+      {chartedRecords.map((ivfRecord) => (
         <RetrievalProgressCard key={ivfRecord.id} ivfRecord={ivfRecord} />
       ))}
       {embryos.some(isTransferable) && (

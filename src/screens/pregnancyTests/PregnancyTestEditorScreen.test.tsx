@@ -66,3 +66,9 @@ it('warns that another kind discards the entered result', async () => {
 
   expect(screen.getByText(/^The result you entered for another kind/)).toBeOnTheScreen();
 });
+
+it('starts with the kind of the cycle’s latest test', async () => {
+  await openTestEditor();
+
+  expect(await screen.findByLabelText('hCG')).toBeOnTheScreen();
+});

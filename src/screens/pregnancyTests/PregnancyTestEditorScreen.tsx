@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@components/form/ChoiceField';
@@ -15,6 +15,7 @@ import { buildSaveChanges } from '@domain/recordChanges';
 import { TEST_KINDS } from '@domain/testResults';
 import { useActiveCycle } from '@hooks/queries/useCycles';
 import { useRecord, useRecords } from '@hooks/queries/useRecords';
+import { useTestResults } from '@hooks/queries/useTestResults';
 import { useCurrentDate } from '@hooks/useNow';
 import { getCycleDayText } from '@i18n/cycleText';
 import { joinDetails } from '@i18n/format';
@@ -38,14 +39,17 @@ export function PregnancyTestEditorScreen({
     isDeleted,
     isMissing,
   } = useEditedRecord('pregnancyTest', params.pregnancyTestId);
+  const defaultCycleId = params.cycleId ?? activeCycle?.id;
+  const latestResult = useTestResults(defaultCycleId).at(-1);
+  const [defaultKind] = useState(latestResult?.kind ?? 'urine');
   const editor = useEditor({
     schema: pregnancyTestFormSchema,
     values: test
       ? toPregnancyTestFormValues(test)
-      : createPregnancyTestFormValues(
-          params.date ?? currentDate,
-          params.cycleId ?? activeCycle?.id ?? null,
-        ),
+      : {
+          ...createPregnancyTestFormValues(params.date ?? currentDate, defaultCycleId ?? null),
+          kind: defaultKind,
+        },
     records: test ? [test] : [],
     buildChanges: (fields) => buildSaveChanges('pregnancyTest', test, fields),
   });
@@ -53,6 +57,7 @@ export function PregnancyTestEditorScreen({
   const [cycleId, date] = useWatch({ control, name: ['cycleId', 'date'] });
   const cycle = useRecord('cycle', cycleId ?? undefined);
   const progress = cycle && getTransferProgress(cycle, { embryos, testResults: [] }, date);
+  const daysSinceTransfer = progress?.daysSinceTransfer ?? null;
 
   if (isMissing) {
     return <MissingRecordPage title={t('pregnancyTests.title')} />;
@@ -63,7 +68,7 @@ export function PregnancyTestEditorScreen({
       title={t('pregnancyTests.title')}
       subtitle={joinDetails([
         cycle && getCycleDayText(cycle, date),
-        progress && t('embryos.transfer.daysSince', { count: progress.daysSinceTransfer }),
+        daysSinceTransfer !== null && t('embryos.transfer.daysSince', { count: daysSinceTransfer }),
       ])}
       saveLabel={t('pregnancyTests.save')}
       isDeleted={isDeleted}>

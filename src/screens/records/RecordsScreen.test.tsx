@@ -162,3 +162,19 @@ describe('Add a record', () => {
     expect(await screen.findByText('First AIH · Day 1')).toBeOnTheScreen();
   });
 });
+
+it('shows the outcome of a closed cycle', async () => {
+  await renderApp({ records: [buildCycle({ status: 'closed', outcome: 'cancelled' })] });
+
+  await pressTab('Records');
+
+  expect(screen.getByRole('button', { name: /^Cancelled/ })).toBeOnTheScreen();
+});
+
+it('has no Embryos view until there is an IVF cycle', async () => {
+  await renderApp({ records: [buildCycle({ step: 'aih' })] });
+
+  await pressTab('Records');
+
+  expect(screen.queryByRole('tab', { name: 'Embryos' })).toBeNull();
+});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TabPage } from '@components/TabPage';
 import { SegmentedControl } from '@components/ui/SegmentedControl';
 import { useActiveCycle, useCycles } from '@hooks/queries/useCycles';
+import { useRecords } from '@hooks/queries/useRecords';
 import { EmbryosView } from '@screens/embryos/EmbryosView';
 import { TrendsView } from '@screens/trends/TrendsView';
 import { spacing } from '@theme/tokens';
@@ -14,17 +15,23 @@ import { TimelineView } from './components/TimelineView';
 
 const VIEWS = ['timeline', 'trends', 'embryos'] as const;
 
+type ViewName = (typeof VIEWS)[number];
+
 export function RecordsScreen(): ReactNode {
   const { t } = useTranslation();
   const cycles = useCycles();
   const activeCycle = useActiveCycle();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('timeline');
+  const embryos = useRecords('embryo');
+  const [selectedView, setSelectedView] = useState<ViewName>('timeline');
   const [isAddSheetVisible, setIsAddSheetVisible] = useState(false);
   // A selection ends when another cycle becomes active, so that new records go into that one.
   const [selection, setSelection] = useState<{ cycleId: string; activeCycleId?: string }>();
   const selectedId = selection?.activeCycleId === activeCycle?.id ? selection?.cycleId : undefined;
   const cycle = cycles.find(({ id }) => id === selectedId) ?? activeCycle ?? cycles[0];
 
+  const showsEmbryos = embryos.length > 0 || cycles.some(({ step }) => step === 'ivf');
+  const views: ViewName[] = VIEWS.filter((name) => showsEmbryos || name !== 'embryos');
+  const view = views.includes(selectedView) ? selectedView : 'timeline';
   const addAction = { label: t('records.add.title'), onPress: () => setIsAddSheetVisible(true) };
 
   if (!cycle) {
@@ -47,9 +54,9 @@ export function RecordsScreen(): ReactNode {
       addAction={view === 'timeline' ? addAction : undefined}>
       <View style={styles.segments}>
         <SegmentedControl
-          options={VIEWS.map((value) => ({ value, label: t(`records.views.${value}`) }))}
+          options={views.map((value) => ({ value, label: t(`records.views.${value}`) }))}
           value={view}
-          onChange={setView}
+          onChange={setSelectedView}
         />
       </View>
       {view === 'timeline' && <TimelineView key={cycle.id} cycle={cycle} />}

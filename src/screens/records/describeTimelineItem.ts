@@ -1,8 +1,10 @@
 import { CommonActions } from '@react-navigation/native';
+import { isSameYear } from 'date-fns/isSameYear';
 import { getTestEventKind } from '@domain/calendar';
 import { sortBy } from '@domain/collections';
 import { sumCosts } from '@domain/costs';
-import type { SyncRecord } from '@domain/records';
+import { parseDate } from '@domain/dates';
+import type { MedicationSchedule, SyncRecord } from '@domain/records';
 import { listVisitRecords } from '@domain/visits';
 import {
   getIvfSummary,
@@ -17,7 +19,7 @@ import { getVisitTitle } from '@i18n/visitText';
 import type { MainStackParamList } from '@navigation/types';
 import { getKindTone } from '@screens/calendar/eventAppearance';
 import type { Tone } from '@theme/tones';
-import type { TimelineItem } from './timelineItems';
+import type { ScheduleAction, TimelineItem } from './timelineItems';
 
 export interface TimelineItemDescription {
   tone: Tone;
@@ -45,7 +47,8 @@ export function describeTimelineItem(
         title: i18n.t('records.timeline.periodStarted'),
         detail: joinDetails([
           i18n.t(`cycles.steps.${item.cycle.step}`),
-          formatDate(item.date, 'month'),
+          !isSameYear(parseDate(item.date), parseDate(currentDate)) &&
+            formatDate(item.date, 'month'),
         ]),
         latestRecord: item.cycle,
         openAction: createOpenAction('CycleEditor', { cycleId: item.id }),
@@ -99,7 +102,7 @@ export function describeTimelineItem(
         title: i18n.t(`records.timeline.medicine.${isFuture ? 'future' : 'past'}.${item.action}`, {
           name: item.plan.name,
         }),
-        detail: item.action === 'stop' ? undefined : getScheduleSummary(item.schedule),
+        detail: getScheduleDetail(item.action, item.schedule),
         latestRecord: item.schedule,
         openAction: createOpenAction('MedicationPlan', { planId: item.plan.id }),
       };
@@ -127,6 +130,14 @@ export function describeTimelineItem(
         openAction: createOpenAction('CostEditor', { costId: item.id }),
       };
   }
+}
+
+/** Omits what the row's title and date already show. */
+function getScheduleDetail(action: ScheduleAction, schedule: MedicationSchedule): string {
+  if (action === 'once') {
+    return joinDetails([schedule.dose, ...schedule.times.map(({ time }) => formatTime(time))]);
+  }
+  return action === 'stop' ? '' : getScheduleSummary(schedule);
 }
 
 function createOpenAction<Name extends keyof MainStackParamList>(

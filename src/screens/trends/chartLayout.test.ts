@@ -18,6 +18,12 @@ it('labels only the latest of days that are too close', () => {
   expect(buildDayAxis([3, 12, 13, 14].map(buildPoint), []).labelledDays).toEqual([3, 14]);
 });
 
+it('labels the days of the overlay where there is room', () => {
+  expect(buildDayAxis([buildPoint(3)], [2, 8, 12].map(buildPoint)).labelledDays).toEqual([
+    3, 8, 12,
+  ]);
+});
+
 it('separates follicles of equal size', () => {
   const points = (['left', 'left', 'right', 'right'] as const).map((side) => ({
     ...buildPoint(9),

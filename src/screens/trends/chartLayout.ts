@@ -12,7 +12,7 @@ const MAX_FOLLICLE_OFFSET_DAYS = 0.28;
 export interface DayAxis {
   minDay: number;
   maxDay: number;
-  /** The days of `points` that are far enough apart to label, the latest always among them. */
+  /** Days far enough apart to label, in order. The cycle's own and later days take precedence. */
   labelledDays: number[];
 }
 
@@ -27,11 +27,12 @@ export function buildDayAxis(
   const minDay = (firstDay + lastDay - daySpan) / 2;
 
   const labelledDays: number[] = [];
-  for (const { day } of [...points].reverse()) {
-    if ((labelledDays[0] ?? Infinity) - day >= daySpan / MAX_LABEL_COUNT) {
-      labelledDays.unshift(day);
+  for (const { day } of [...overlayPoints, ...points].reverse()) {
+    if (labelledDays.every((other) => Math.abs(other - day) >= daySpan / MAX_LABEL_COUNT)) {
+      labelledDays.push(day);
     }
   }
+  labelledDays.sort((first, second) => first - second);
   return { minDay, maxDay: minDay + daySpan, labelledDays };
 }
 

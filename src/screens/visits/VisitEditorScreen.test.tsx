@@ -60,6 +60,24 @@ it('offers to open the visit that the date already has', async () => {
   expect(await screen.findByLabelText('Lining')).toHaveDisplayValue('6.8');
 });
 
+it('asks to check the unit of a concentration in the thousands', async () => {
+  await openNewVisit();
+  await pressButton('Semen analysis');
+
+  await fillField('Concentration', '4500');
+
+  expect(screen.getByText(/^Check the unit/)).toBeOnTheScreen();
+});
+
+it('shows a full-width follicle size as a plain number', async () => {
+  await openNewVisit();
+  await pressButton('Add a right follicle');
+
+  await fillField('Right follicle', '１８．５');
+
+  expect(screen.getByText('18.5')).toBeOnTheScreen();
+});
+
 it('treats a future date as an appointment, with no results', async () => {
   await openNewVisit();
 

@@ -21,6 +21,7 @@ export function ActiveCycleCard({ cycle }: { cycle: Cycle }): ReactNode {
   const navigation = useNavigation();
   const currentDate = useCurrentDate();
   const progress = useTransferProgress(cycle);
+  const daysSinceTransfer = progress?.daysSinceTransfer ?? null;
   return (
     <Touchable
       accessibilityHint={t('cycles.editor.title')}
@@ -34,10 +35,10 @@ export function ActiveCycleCard({ cycle }: { cycle: Cycle }): ReactNode {
           <VStack grow gap="sm">
             <HStack gap="xs" wrap>
               <Pill label={t(`cycles.steps.${cycle.step}`)} />
-              {progress && (
+              {daysSinceTransfer !== null && (
                 <Pill
                   tone="transfer"
-                  label={t('embryos.transfer.daysSince', { count: progress.daysSinceTransfer })}
+                  label={t('embryos.transfer.daysSince', { count: daysSinceTransfer })}
                 />
               )}
               {progress?.gestationalAge && (

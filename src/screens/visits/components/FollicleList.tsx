@@ -4,6 +4,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { FieldError } from '@components/form/FieldError';
+import { toNumberText } from '@components/form/fieldSchemas';
 import { AppText } from '@components/ui/AppText';
 import { Button } from '@components/ui/Button';
 import { Chip } from '@components/ui/Chip';
@@ -116,13 +117,16 @@ export function FollicleList({
       )}
       <FieldError message={invalidRow && `${invalidRow.sizeMm}: ${getSizeError(invalidRow)}`} />
       <ChipRow>
-        {rows.map(({ id, sizeMm }) => (
+        {rows.map((row) => (
           <Chip
-            key={id}
-            label={sizeMm}
-            accessibilityLabel={t('visits.ultrasound.follicleChip', { name, size: sizeMm })}
-            variant={id === selectedId ? 'selected' : 'tinted'}
-            onPress={() => selectRow(id)}
+            key={row.id}
+            label={formatSize(row)}
+            accessibilityLabel={t('visits.ultrasound.follicleChip', {
+              name,
+              size: formatSize(row),
+            })}
+            variant={row.id === selectedId ? 'selected' : 'tinted'}
+            onPress={() => selectRow(row.id)}
           />
         ))}
         <Chip
@@ -134,6 +138,12 @@ export function FollicleList({
       </ChipRow>
     </VStack>
   );
+}
+
+/** An invalid size is shown as typed. */
+function formatSize(row: FollicleRow): string {
+  const { data } = follicleRowSchema.safeParse(row);
+  return data ? toNumberText(data.sizeMm) : row.sizeMm;
 }
 
 function getSizeError(row: FollicleRow): string | undefined {

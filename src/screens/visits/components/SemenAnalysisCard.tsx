@@ -1,14 +1,20 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toNumberText } from '@components/form/fieldSchemas';
 import { TextField } from '@components/form/TextField';
 import { Card } from '@components/ui/Card';
 import { IconButton } from '@components/ui/IconButton';
+import { Notice } from '@components/ui/Notice';
 import { SectionTitle } from '@components/ui/SectionTitle';
+import { parseNumberInput } from '@domain/numberInput';
 import { SEMEN_FIELDS, type SemenField } from '@domain/visits';
 import type { VisitFormControl } from '../visitForm';
 import { getPreviousValueHint, type VisitHistory } from '../visitHistory';
+
+/** Japanese clinics also report the concentration in 10,000s per mL, a number 100 times as large. */
+const MAX_LIKELY_CONCENTRATION = 500;
 
 interface SemenAnalysisCardProps {
   control: VisitFormControl;
@@ -25,12 +31,14 @@ export function SemenAnalysisCard({
 }: SemenAnalysisCardProps): ReactNode {
   const { t } = useTranslation();
   const title = t('visits.semen.title');
+  const concentration = parseNumberInput(
+    useWatch({ control, name: `semenAnalyses.${index}.concentrationMPerMl` }),
+  );
 
   function getHint(field: SemenField): string | undefined {
     const previousValueHint = getPreviousValueHint(history, ({ semenAnalyses }) =>
       toNumberText(semenAnalyses[0]?.[field] ?? null),
     );
-    // Japanese clinics also report the concentration in units of 10,000 per mL.
     const unitHint =
       field === 'concentrationMPerMl' ? t('visits.semen.concentrationHint') : undefined;
     return previousValueHint ?? unitHint;
@@ -62,6 +70,9 @@ export function SemenAnalysisCard({
           isInline
         />
       ))}
+      {concentration.kind === 'number' && concentration.value > MAX_LIKELY_CONCENTRATION && (
+        <Notice tone="warning" message={t('visits.semen.checkUnit')} />
+      )}
     </Card>
   );
 }
