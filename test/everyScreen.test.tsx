@@ -63,9 +63,17 @@ function listUnlabelledControls() {
     .map((element) => element.props);
 }
 
+/** React Native throws on a string outside a Text; the test renderer and the preview do not. */
+function listBareStrings() {
+  return screen.root
+    .findAll((element) => typeof element.type === 'string' && String(element.type) !== 'Text')
+    .flatMap((element) => element.children.filter((child) => typeof child === 'string'));
+}
+
 function expectAccessibleScreen(services: FakeServices) {
   expect(services.crashReporter.recordedErrors).toEqual([]);
   expect(screen.getAllByRole('heading')).not.toHaveLength(0);
+  expect(listBareStrings()).toEqual([]);
   expect(listUnlabelledControls()).toEqual([]);
   expect(screen.queryByText(/{{|undefined|NaN/)).toBeNull();
 }

@@ -11,7 +11,7 @@ const REQUEST_TIMEOUT_MS = 20_000;
 export function createApiClient(
   network: Network,
   getToken: () => string | null | Promise<string | null>,
-  onUnauthorized?: () => void,
+  onUnauthorized?: (error: ApiError) => void,
 ): ApiClient {
   const client = axios.create({
     baseURL: network.apiUrl,
@@ -34,8 +34,8 @@ export function createApiClient(
     const apiError = error.response
       ? createResponseError(error.response)
       : new ApiError('network_error', `The request got no response (${error.code}).`);
-    if (apiError.code === 'unauthorized') {
-      onUnauthorized?.();
+    if (apiError.code === 'unauthorized' || apiError.code === 'account_deleted') {
+      onUnauthorized?.(apiError);
     }
     throw apiError;
   });

@@ -1,6 +1,7 @@
 import {
   createContext,
   useCallback,
+  useEffect,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -38,6 +39,9 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
     (request) => new Promise((resolve) => setConfirmation({ ...request, resolve })),
     [],
   );
+
+  // A confirmation that another one replaces counts as declined. Resolving twice does nothing.
+  useEffect(() => () => confirmation?.resolve(false), [confirmation]);
 
   function submitAnswer(isConfirmed: boolean): void {
     confirmation?.resolve(isConfirmed);

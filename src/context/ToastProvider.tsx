@@ -1,5 +1,4 @@
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { Toast, type ToastProps } from '@components/ui/Toast';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -17,7 +16,6 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
     if (!toast) {
       return;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timeout = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timeout);
   }, [toast]);

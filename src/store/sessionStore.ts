@@ -42,7 +42,12 @@ export function createSessionStore(services: AppServices): SessionStore {
       const apiClient = createApiClient(
         network,
         () => token,
-        () => void mutex.runExclusive(() => expireSession(token, email)).catch(reportError),
+        ({ code }) =>
+          void mutex
+            .runExclusive(() =>
+              code === 'account_deleted' ? endDeletedSession(token) : expireSession(token, email),
+            )
+            .catch(reportError),
       );
       const store = new AccountStore(services);
       set({ session: { status: 'signedIn' }, signedInUser: { token, apiClient, store } });
@@ -61,6 +66,14 @@ export function createSessionStore(services: AppServices): SessionStore {
       if (get().signedInUser?.token === token) {
         await setSignedOut(email);
         await tokenStorage.removeToken();
+      }
+    }
+
+    /** Another request's plain 401 may already have expired the session. */
+    async function endDeletedSession(token: string): Promise<void> {
+      const { signedInUser } = get();
+      if (signedInUser === null || signedInUser.token === token) {
+        await endSession();
       }
     }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StackPage } from '@components/StackPage';
 import { Button } from '@components/ui/Button';
 import { Notice } from '@components/ui/Notice';
+import { useAnnouncement } from '@hooks/useAnnouncement';
 import { FormScrollView } from './FormScrollView';
 import type { EditorState } from './useEditor';
 
@@ -25,6 +26,7 @@ export function EditorPage({
 }: EditorPageProps): ReactNode {
   const { t } = useTranslation();
   const showsDeletion = isDeleted && !editor.isSaving;
+  useAnnouncement(editor.hasPartnerChange && t('common.sync.partnerChanged'));
   const footer = (
     <>
       {showsDeletion && <Notice tone="error" message={t('common.editor.deleted')} />}

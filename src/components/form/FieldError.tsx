@@ -1,11 +1,13 @@
 import { createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@components/ui/AppText';
+import { useAnnouncement } from '@hooks/useAnnouncement';
 
 /** The views of the errors that a form currently shows, so that it can scroll to the first. */
 export const ErrorViewsContext = createContext<Set<View> | null>(null);
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message);
   if (!message) {
     return null;
   }

@@ -1,7 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '@components/ui/AppText';
 import { HStack, VStack } from '@components/ui/Stack';
 import { FieldError } from './FieldError';
+
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 export interface FieldLayoutProps {
   hint?: string;
@@ -15,13 +18,14 @@ interface FieldFrameProps extends FieldLayoutProps, PropsWithChildren {
 }
 
 export function FieldFrame({ label, hint, isInline, error, children }: FieldFrameProps): ReactNode {
+  const hasLargeText = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
   const hintText = hint ? (
     <AppText variant="caption" color="textTertiary">
       {hint}
     </AppText>
   ) : null;
 
-  if (isInline) {
+  if (isInline && !hasLargeText) {
     return (
       <VStack gap="xs">
         <HStack gap="md">
@@ -29,7 +33,7 @@ export function FieldFrame({ label, hint, isInline, error, children }: FieldFram
             <AppText variant="bodyStrong">{label}</AppText>
             {hintText}
           </VStack>
-          <VStack grow>{children}</VStack>
+          <VStack style={styles.inlineControl}>{children}</VStack>
         </HStack>
         <FieldError message={error} />
       </VStack>
@@ -45,3 +49,5 @@ export function FieldFrame({ label, hint, isInline, error, children }: FieldFram
     </VStack>
   );
 }
+
+const styles = StyleSheet.create({ inlineControl: { flex: 1.3 } });

@@ -5,6 +5,8 @@ import type { SyncRecord } from '@domain/records';
 import { usePartner } from '@hooks/queries/useMembers';
 import { mergeFormValues } from './mergeFormValues';
 
+const KEEP_VALIDATION_STATE = { keepErrors: true, keepIsSubmitted: true, keepSubmitCount: true };
+
 interface StoredState<Values> {
   values: Values;
   records: readonly SyncRecord[];
@@ -24,17 +26,19 @@ export function useRemoteChanges<Values extends FieldValues, Output>(
   const [hasPartnerChange, setHasPartnerChange] = useState(false);
 
   useEffect(() => {
-    if (isPaused) {
+    const base = baseRef.current;
+    // A new record keeps the defaults that it opened with, such as the date before midnight.
+    const isNewRecord = records.length === 0 && base.records.length === 0;
+    if (isPaused || isNewRecord) {
       return;
     }
-    const base = baseRef.current;
     baseRef.current = { values, records };
     if (isEqual(base.values, values)) {
       return;
     }
     const mergedValues = mergeFormValues(base.values, form.getValues(), values);
-    form.reset(values, { keepValues: true, keepErrors: true, keepIsSubmitted: true });
-    form.reset(mergedValues, { keepDefaultValues: true, keepErrors: true, keepIsSubmitted: true });
+    form.reset(values, { ...KEEP_VALIDATION_STATE, keepValues: true });
+    form.reset(mergedValues, { ...KEEP_VALIDATION_STATE, keepDefaultValues: true });
     if (partnerId !== undefined && includesChangeBy(partnerId, base.records, records)) {
       setHasPartnerChange(true);
     }

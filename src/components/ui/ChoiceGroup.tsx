@@ -34,6 +34,9 @@ export function ChoiceGroup<Value extends string>({
   const radioButtons = options.map((option) => ({
     id: option.value,
     accessibilityLabel: option.label,
+    // The library reads `description` as the accessibility hint. `label` already shows the text.
+    description: option.detail,
+    descriptionStyle: styles.hidden,
     color: colors.primary,
     borderColor: option.value === value ? colors.primary : colors.textTertiary,
     size: 22,
@@ -82,5 +85,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: spacing.sm,
   },
   gridOption: { width: '45%' },
+  hidden: { display: 'none' },
   label: { flexShrink: 1 },
 }));

@@ -30,7 +30,12 @@ export function Input({
         cursorColor={colors.primary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         {...inputProps}
-        style={[styles.text, inputProps.multiline && styles.multiline, style]}
+        style={[
+          styles.text,
+          inputProps.multiline && styles.multiline,
+          unit ? styles.beforeUnit : null,
+          style,
+        ]}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -63,6 +68,7 @@ export const useInputStyles = createStylesHook(({ colors }) => ({
   invalid: { borderColor: colors.error },
   text: { ...typography.input, flex: 1, minWidth: 0, padding: spacing.md, color: colors.text },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
+  beforeUnit: { paddingRight: spacing.xs },
   unit: { marginRight: spacing.md },
 }));
 

@@ -27,3 +27,11 @@ it('closes only the top sheet on the Back button', async () => {
 
   expect(screen.getByText('Delete your account?')).toBeOnTheScreen();
 });
+
+it('closes when another screen opens under it', async () => {
+  await openStackedSheets();
+
+  openScreen('Privacy');
+
+  expect(await screen.findByText('No tracking')).toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { Row } from './Row';
 
@@ -13,9 +14,11 @@ interface SwitchRowProps {
 
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
   return (
-    <Row
-      {...rowProps}
-      trailing={<Switch aria-label={rowProps.title} value={value} onValueChange={onChange} />}
-    />
+    <Pressable accessible={false} onPress={() => onChange(!value)}>
+      <Row
+        {...rowProps}
+        trailing={<Switch aria-label={rowProps.title} value={value} onValueChange={onChange} />}
+      />
+    </Pressable>
   );
 }

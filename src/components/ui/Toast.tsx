@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Animated } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnimatedProgress } from '@hooks/useAnimatedProgress';
+import { useAnnouncement } from '@hooks/useAnnouncement';
 import { createStylesHook } from '@theme/createStylesHook';
 import { durationsMs, radius, sizes, spacing } from '@theme/tokens';
 import { useTheme } from '@theme/useTheme';
@@ -23,6 +24,7 @@ export function Toast({ message, tone = 'success' }: ToastProps): ReactNode {
     target: 1,
     durationMs: durationsMs.short,
   });
+  useAnnouncement(message);
   const Icon = tone === 'success' ? CircleCheck : CircleAlert;
   return (
     <Animated.View role="alert" style={[styles.toast, { top: insets.top + spacing.sm, opacity }]}>

@@ -13,8 +13,9 @@ export const home = {
   empty: {
     title: 'Begin with this cycle',
     nextTitle: 'Whenever you’re ready',
-    message: 'Choose your treatment step and the first day of your period. The rest can wait.',
+    message: 'Choose your treatment step and the first day of the period. The rest can wait.',
   },
+  invite: { title: 'Invite your partner', detail: 'Share one record between you' },
   join: {
     title: 'Join your partner',
     detail: 'Enter the code they sent you',

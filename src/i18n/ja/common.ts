@@ -79,7 +79,7 @@ export const common: Translation<typeof english> = {
     invite_not_found: 'この招待コードは見つかりません。パートナーに確認してください。',
     own_invite: 'これはご自身の招待コードです。パートナーに送ってください。',
     already_linked: 'すでにパートナーと連携しています。',
-    couple_full: 'このペアはすでに連携済みです',
+    couple_full: 'この招待の相手は、すでにパートナーと連携しています。',
     invite_used: 'この招待はすでに使われています。新しい招待を送ってもらってください。',
     invite_expired: 'この招待は有効期限が切れています。新しい招待を送ってもらってください。',
     not_linked: 'パートナーとの連携はすでに解除されています。',

@@ -9,19 +9,20 @@ export const home: Translation<typeof english> = {
   },
   partner: 'パートナー',
   settings: '設定',
-  cycleDay: '周期の日数',
-  daysToStart: '開始まで',
+  cycleDay: '日目',
+  daysToStart: '日後に開始',
   cycleCosts: 'この周期の費用',
   cyclesDetail: '新しく始める・切り替える・振り返る',
   empty: {
-    title: '今の周期から記録を',
-    nextTitle: '次はご自身のペースで',
+    title: '記録を始めましょう',
+    nextTitle: 'ご自身のペースで',
     message: '治療ステップと生理の初日を選ぶだけ。ほかはあとからでも大丈夫です。',
   },
+  invite: { title: 'パートナーを招待する', detail: 'ふたりで同じ記録を使えます' },
   join: {
     title: 'パートナーと連携する',
     detail: '受け取った招待コードを入力',
   },
   unlinked:
-    '連携が解除されました。記録は通院する人のもとに残るため、このアプリは空の状態から始まります。',
+    '連携が解除されました。記録は通院する人のもとに残るため、この端末には記録がありません。',
 };

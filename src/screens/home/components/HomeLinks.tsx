@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@components/ui/Row';
@@ -8,7 +9,7 @@ import { RowGroup } from '@components/ui/RowGroup';
 import { usePartner } from '@hooks/queries/useMembers';
 import { useRecords } from '@hooks/queries/useRecords';
 
-/** Leads to the cycle list once there is a cycle, and until then offers to join a partner. */
+/** Leads to the cycle list, and offers a solo user the ways to link with a partner. */
 export function HomeLinks(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -30,6 +31,14 @@ export function HomeLinks(): ReactNode {
           title={t('home.join.title')}
           detail={t('home.join.detail')}
           onPress={() => navigation.navigate('Join')}
+        />
+      )}
+      {!partner && (
+        <Row
+          icon={UserPlus}
+          title={t('home.invite.title')}
+          detail={t('home.invite.detail')}
+          onPress={() => navigation.navigate('Partner')}
         />
       )}
     </RowGroup>
