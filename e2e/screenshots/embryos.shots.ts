@@ -137,6 +137,6 @@ test('a pregnancy test', async ({ openPhone, capture, t }) => {
 test('Home after a cycle is closed as pregnant', async ({ openPhone, capture, t }) => {
   const account = await createAccountAfterTransfer({ status: 'closed', outcome: 'pregnant' });
   const phone = await openPhone(account, { now: TEST_DAY });
-  await getText(phone, t('home.empty.nextTitle')).waitFor();
+  await getText(phone, t('cycles.startNew')).waitFor();
   await capture(phone, 'home-gestational-age');
 });

@@ -26,12 +26,10 @@ export function useRemoteChanges<Values extends FieldValues, Output>(
   const [hasPartnerChange, setHasPartnerChange] = useState(false);
 
   useEffect(() => {
-    const base = baseRef.current;
-    // A new record keeps the defaults that it opened with, such as the date before midnight.
-    const isNewRecord = records.length === 0 && base.records.length === 0;
-    if (isPaused || isNewRecord) {
+    if (isPaused) {
       return;
     }
+    const base = baseRef.current;
     baseRef.current = { values, records };
     if (isEqual(base.values, values)) {
       return;

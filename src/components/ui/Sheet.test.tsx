@@ -8,13 +8,13 @@ async function openStackedSheets() {
   openScreen('Settings');
   await pressButton('Delete account');
   await pressButton('Unlink first');
-  await screen.findByText('Unlink from Ren?');
+  await screen.findByText('Unlink from your partner?');
 }
 
 it('hides everything under the top sheet from screen readers', async () => {
   await openStackedSheets();
 
-  expect(screen.getAllByRole('heading')).toEqual([screen.getByText('Unlink from Ren?')]);
+  expect(screen.getAllByRole('heading')).toEqual([screen.getByText('Unlink from your partner?')]);
 });
 
 it('closes only the top sheet on the Back button', async () => {

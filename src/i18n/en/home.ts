@@ -10,9 +10,9 @@ export const home = {
   daysToStart: 'Days to go',
   cycleCosts: 'This cycle’s costs',
   cyclesDetail: 'Start new, switch or look back',
+  closed: { title: 'At your own pace', message: 'No cycle is active. Your records are all here.' },
   empty: {
     title: 'Begin with this cycle',
-    nextTitle: 'Whenever you’re ready',
     message: 'Choose your treatment step and the first day of the period. The rest can wait.',
   },
   invite: { title: 'Invite your partner', detail: 'Share one record between you' },

@@ -13,9 +13,12 @@ export const home: Translation<typeof english> = {
   daysToStart: '日後に開始',
   cycleCosts: 'この周期の費用',
   cyclesDetail: '新しく始める・切り替える・振り返る',
+  closed: {
+    title: 'ご自身のペースで',
+    message: '進行中の周期はありません。記録はすべて残っています。',
+  },
   empty: {
     title: '記録を始めましょう',
-    nextTitle: 'ご自身のペースで',
     message: '治療ステップと生理の初日を選ぶだけ。ほかはあとからでも大丈夫です。',
   },
   invite: { title: 'パートナーを招待する', detail: 'ふたりで同じ記録を使えます' },

@@ -49,3 +49,9 @@ it('tells the member who was unlinked why the app is empty', async () => {
 
   expect(await screen.findByText(/no longer linked/)).toBeOnTheScreen();
 });
+
+it('does not urge a new cycle after a loss', async () => {
+  await renderApp({ records: [buildCycle({ status: 'closed', outcome: 'pregnancy_loss' })] });
+
+  expect(screen.getByText('At your own pace')).toBeOnTheScreen();
+});

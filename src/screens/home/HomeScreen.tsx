@@ -10,14 +10,15 @@ import { IconButton } from '@components/ui/IconButton';
 import { useServices } from '@context/ServicesContext';
 import { getTimeInZone } from '@domain/dates';
 import { useUser } from '@hooks/queries/useAccount';
-import { useActiveCycle } from '@hooks/queries/useCycles';
+import { useActiveCycle, useCycles } from '@hooks/queries/useCycles';
 import { useCurrentDate, useNow } from '@hooks/useNow';
 import { formatDate } from '@i18n/format';
 import { ActiveCycleCard } from './components/ActiveCycleCard';
+import { ClosedCycleCard } from './components/ClosedCycleCard';
 import { CycleCostsRow } from './components/CycleCostsRow';
+import { FirstCycleCard } from './components/FirstCycleCard';
 import { GestationalAgeCard } from './components/GestationalAgeCard';
 import { HomeLinks } from './components/HomeLinks';
-import { NoActiveCycleCard } from './components/NoActiveCycleCard';
 import { UpcomingEvents } from './components/UpcomingEvents';
 import { getDayPart } from './getDayPart';
 
@@ -27,6 +28,7 @@ export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
   const { displayName } = useUser();
   const cycle = useActiveCycle();
+  const hasCycles = useCycles().length > 0;
   const currentDate = useCurrentDate();
   const dayPart = getDayPart(getTimeInZone(useNow(), locale.getTimeZone()));
   const headerActions = (
@@ -51,7 +53,8 @@ export function HomeScreen(): ReactNode {
       headerActions={headerActions}>
       <ReminderBanner />
       <GestationalAgeCard />
-      {cycle ? <ActiveCycleCard cycle={cycle} /> : <NoActiveCycleCard />}
+      {cycle && <ActiveCycleCard cycle={cycle} />}
+      {!cycle && (hasCycles ? <ClosedCycleCard /> : <FirstCycleCard />)}
       <HomeDosesCard />
       <UpcomingEvents />
       {cycle && <CycleCostsRow cycleId={cycle.id} />}

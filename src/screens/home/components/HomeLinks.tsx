@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@components/ui/Row';
 import { RowGroup } from '@components/ui/RowGroup';
+import { useActiveCycle } from '@hooks/queries/useCycles';
 import { usePartner } from '@hooks/queries/useMembers';
 import { useRecords } from '@hooks/queries/useRecords';
 
@@ -14,9 +16,17 @@ export function HomeLinks(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const partner = usePartner();
+  const activeCycle = useActiveCycle();
   const cycleCount = useRecords('cycle').length;
   return (
     <RowGroup>
+      {cycleCount > 0 && !activeCycle && (
+        <Row
+          icon={Plus}
+          title={t('cycles.startNew')}
+          onPress={() => navigation.navigate('CycleEditor')}
+        />
+      )}
       {cycleCount > 0 && (
         <Row
           icon={RefreshCw}

@@ -7,20 +7,16 @@ import { EmptyState } from '@components/ui/EmptyState';
 import { Notice } from '@components/ui/Notice';
 import { useCouple } from '@hooks/queries/useAccount';
 import { usePartner } from '@hooks/queries/useMembers';
-import { useRecords } from '@hooks/queries/useRecords';
 
-export function NoActiveCycleCard(): ReactNode {
+export function FirstCycleCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { origin } = useCouple();
   const partner = usePartner();
-  const hasCycles = useRecords('cycle').length > 0;
   return (
     <>
-      {origin === 'unlink' && !partner && !hasCycles && <Notice message={t('home.unlinked')} />}
-      <EmptyState
-        title={t(hasCycles ? 'home.empty.nextTitle' : 'home.empty.title')}
-        message={t('home.empty.message')}>
+      {origin === 'unlink' && !partner && <Notice message={t('home.unlinked')} />}
+      <EmptyState title={t('home.empty.title')} message={t('home.empty.message')}>
         <Button
           icon={Plus}
           label={t('cycles.startNew')}
