@@ -122,7 +122,7 @@ export class AccountStore implements RecordSource {
           this.deletedRecords.setRecord(record);
         }
       }
-      const queueChange = settleQueue(this.queue.getPending(), results, pull);
+      const queueChange = settleQueue(this.queue.getPending(), results, pull, this.confirmed);
       return this.writeSnapshot(mergeAccountState(this.state, state), pull, queueChange);
     });
   }

@@ -129,6 +129,23 @@ describe('edits of the same field', () => {
 
     expect(server.getRecords(patient, 'doseLog')).toMatchObject([{ doneBy: patient.id }]);
   });
+
+  test.each([
+    ['done', 0],
+    ['skipped', 1],
+  ] as const)(
+    'a done log that loses to a %s log lists %i unsaved changes',
+    async (state, expectedCount) => {
+      const { server, patient, partner, phone } = await arrangeSyncedPhones([cycle, plan]);
+      await phone.createRecords([buildDoseLog({ doneBy: patient.id })]);
+      server.clock.advance(1_000);
+      server.writeRecords(partner, [buildDoseLog({ state, doneBy: partner.id })]);
+
+      await phone.sync();
+
+      expect(phone.store.queue.getRejected()).toHaveLength(expectedCount);
+    },
+  );
 });
 
 describe('deletions', () => {

@@ -1,4 +1,4 @@
-import { getRecordKey } from '@domain/records';
+import { getRecordKey, type RecordSource } from '@domain/records';
 import type { MutationResult } from './BatchSender';
 import type { QueueChange } from './MutationQueue';
 import { rejectMutation, resetFutureMutations, type QueuedMutation } from './mutations';
@@ -9,6 +9,7 @@ export function settleQueue(
   pending: readonly QueuedMutation[],
   results: readonly MutationResult[],
   pull: Pull,
+  confirmed: RecordSource,
 ): QueueChange {
   const pulledRevisions = new Map(
     pull.records.map((record) => [getRecordKey(record), record.revision]),
@@ -31,8 +32,19 @@ export function settleQueue(
     },
     rejected: {
       items: finalResults.flatMap(({ mutation, errorCode }) =>
-        errorCode ? [rejectMutation(mutation, errorCode, pull.serverTime)] : [],
+        errorCode && !(errorCode === 'stale_write' && isRedundantLog(mutation, confirmed))
+          ? [rejectMutation(mutation, errorCode, pull.serverTime)]
+          : [],
       ),
     },
   };
+}
+
+/** Whether the mutation logs a dose with the state that it already has, so that losing it is no loss. */
+function isRedundantLog({ change }: QueuedMutation, confirmed: RecordSource): boolean {
+  return (
+    change.operation === 'create' &&
+    change.recordType === 'doseLog' &&
+    change.fields.state === confirmed.getRecord('doseLog', change.id)?.state
+  );
 }

@@ -38,3 +38,12 @@ it('is absent on a day without doses', async () => {
 
   expect(screen.queryByText('Today’s medicines')).toBeNull();
 });
+
+it.each([
+  ['mentions the earlier doses of a running plan', null, 1],
+  ['leaves out the earlier doses of an ended plan', '2027-01-12', 0],
+])('%s', async (_, endDate, expectedCount) => {
+  await renderApp({ records: buildPlanRecords({ endDate }), now: toTokyoInstant('15 12:00') });
+
+  expect(screen.queryAllByText(/earlier doses not recorded/)).toHaveLength(expectedCount);
+});

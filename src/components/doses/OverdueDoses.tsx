@@ -10,18 +10,20 @@ import { radius, spacing } from '@theme/tokens';
 import { DoseRow } from './DoseRow';
 import { useOverdueQuestion } from './useOverdueQuestion';
 
-interface OverdueDosesProps {
-  agenda: DoseAgenda;
+interface OverdueDosesProps extends Pick<DoseAgenda, 'older' | 'overdue'> {
   /** Puts the title inside the tinted card, as Home's cards have it. */
   hasInnerTitle?: boolean;
 }
 
 /** Asks about the doses that are past their time. It renders nothing if there are none. */
-export function OverdueDoses({ agenda, hasInnerTitle = false }: OverdueDosesProps): ReactNode {
+export function OverdueDoses({
+  older,
+  overdue,
+  hasInnerTitle = false,
+}: OverdueDosesProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  const { older, overdue } = agenda;
   const question = useOverdueQuestion([...overdue, ...older]);
 
   if (overdue.length === 0 && older.length === 0) {

@@ -45,7 +45,7 @@ export const medicines: Translation<typeof english> = {
     overdue: '未記録',
     question: '使いましたか？',
     partnerQuestion: '{{name}}さんは使いましたか？',
-    older_other: 'それより前の未記録 {{count}}回',
+    older_other: '過去の未記録 {{count}}回',
     progress: '{{doneCount}} / {{totalCount}} 済み',
     nothingToday: '今日のお薬はありません',
     nothingElseToday: '今日はほかにありません',

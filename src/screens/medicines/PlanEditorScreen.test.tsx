@@ -67,6 +67,26 @@ describe('a new plan', () => {
     ]);
   });
 
+  it('repeats every 2 days by default if it is a patch', async () => {
+    const app = await fillNewPlan('20:00');
+
+    await chooseOption('Patch');
+
+    expect(await saveAndListDoses(app)).toEqual([
+      '11 20:00 2.5 mg pending',
+      '13 20:00 2.5 mg pending',
+    ]);
+  });
+
+  it('repeats daily again once it is no longer a patch', async () => {
+    const app = await fillNewPlan('20:00');
+    await chooseOption('Patch');
+
+    await chooseOption('Pen');
+
+    expect(await saveAndListDoses(app)).toHaveLength(3);
+  });
+
   it('happens once by default if its exact time matters', async () => {
     const app = await fillNewPlan('22:30');
     await turnOnSwitch('Exact time matters');

@@ -80,7 +80,7 @@ export function PlanEditorScreen({
   const isHistory = isNewPlan && endDate !== null && endDate < currentDate;
   const typeFields = (
     <>
-      <TypeField form={form} />
+      <TypeField form={form} isNewPlan={isNewPlan} />
       <TimeCriticalField form={form} isNewPlan={isNewPlan} />
     </>
   );

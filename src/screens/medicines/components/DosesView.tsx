@@ -11,12 +11,11 @@ import { UpcomingDoses } from './UpcomingDoses';
 
 export function DosesView(): ReactNode {
   const { t } = useTranslation();
-  const agenda = useDoseAgenda();
-  const { today, doneCount, totalCount, endAt } = agenda;
+  const { older, overdue, today, doneCount, totalCount, endAt } = useDoseAgenda();
   const hasDoses = totalCount > 0;
   return (
     <>
-      <OverdueDoses agenda={agenda} />
+      <OverdueDoses older={older} overdue={overdue} />
       <SectionTitle
         title={t('common.today')}
         caption={hasDoses ? t('medicines.agenda.progress', { doneCount, totalCount }) : undefined}

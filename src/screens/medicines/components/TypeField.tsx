@@ -6,19 +6,33 @@ import { FieldFrame } from '@components/form/FieldFrame';
 import { AppText } from '@components/ui/AppText';
 import { HStack } from '@components/ui/Stack';
 import { Touchable } from '@components/ui/Touchable';
-import { MEDICATION_TYPES } from '@domain/doses/schedules';
+import { MEDICATION_TYPES, type MedicationType } from '@domain/doses/schedules';
 import { createStylesHook } from '@theme/createStylesHook';
 import { radius, sizes, spacing } from '@theme/tokens';
 import { useTheme } from '@theme/useTheme';
 import type { PlanForm } from '../planForm';
 
+interface TypeFieldProps {
+  form: PlanForm;
+  isNewPlan: boolean;
+}
+
 /** The six types as tiles, with the icons that the lists use. */
-export function TypeField({ form: { control } }: { form: PlanForm }): ReactNode {
+export function TypeField({ form, isNewPlan }: TypeFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const { control, getValues, setValue } = form;
   const { field, fieldState } = useController({ control, name: 'type' });
   const label = t('medicines.editor.type');
+
+  function selectType(type: MedicationType): void {
+    if (isNewPlan && getValues('schedule.repeat') === getDefaultRepeat(field.value)) {
+      setValue('schedule.repeat', getDefaultRepeat(type), { shouldDirty: true });
+    }
+    field.onChange(type);
+  }
+
   return (
     <FieldFrame label={label} error={fieldState.error?.message}>
       <HStack role="radiogroup" aria-label={label} gap="sm" align="stretch" wrap>
@@ -32,7 +46,7 @@ export function TypeField({ form: { control } }: { form: PlanForm }): ReactNode 
               role="radio"
               aria-checked={isSelected}
               aria-label={t(`medicines.types.${type}`)}
-              onPress={() => field.onChange(type)}
+              onPress={() => selectType(type)}
               style={[styles.tile, isSelected && styles.selected]}>
               <Icon size={sizes.tabIcon} color={colors[color]} />
               <AppText variant="captionStrong" color={color} align="center">
@@ -44,6 +58,11 @@ export function TypeField({ form: { control } }: { form: PlanForm }): ReactNode 
       </HStack>
     </FieldFrame>
   );
+}
+
+/** Patches are usually changed every 2 days, which is the form's default interval. */
+function getDefaultRepeat(type: MedicationType | null): 'daily' | 'interval' {
+  return type === 'patch' ? 'interval' : 'daily';
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
