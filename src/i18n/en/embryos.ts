@@ -20,7 +20,7 @@ export const embryos = {
     frozen: 'Frozen',
     fresh: 'Fresh',
     transferred: 'Transferred',
-    discarded: 'Stopped or discarded',
+    discarded: 'Not kept',
   },
   retrievedOn: 'Retrieved {{date}}',
   transferredOn: 'Transferred {{date}}',

@@ -64,7 +64,7 @@ export const embryos: Translation<typeof english> = {
     },
     method: '受精方法',
     methods: {
-      conventional: 'ふりかけ法',
+      conventional: 'ふりかけ',
       icsi: '顕微授精',
       split: 'スプリット',
     },

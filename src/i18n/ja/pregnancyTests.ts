@@ -34,7 +34,7 @@ export const pregnancyTests: Translation<typeof english> = {
   heartbeats: {
     yes: '確認できた',
     no: '確認できず',
-    unchecked: '調べていない',
+    unchecked: '未検査',
   },
   heartbeatSummaries: {
     yes: '心拍を確認',

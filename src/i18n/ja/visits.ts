@@ -26,7 +26,7 @@ export const visits: Translation<typeof english> = {
   millimetres: 'mm',
   ultrasound: {
     title: 'エコー',
-    caption: '卵胞の大きさ（mm）',
+    caption: '卵胞（mm）',
     sides: {
       right: '右',
       left: '左',
