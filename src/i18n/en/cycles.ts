@@ -48,7 +48,7 @@ export const cycles = {
     beforeStart: 'Choose a date after the start date.',
     start: 'Start cycle',
     addPast: 'Add past cycle',
-    pastHint: 'This is before your latest cycle, so it’s saved as a past one.',
+    pastHint: 'Before your latest cycle, so it’s saved as closed.',
     save: 'Save cycle',
     allCycles: 'All cycles',
     close: 'Close this cycle',

@@ -17,6 +17,7 @@ export const money = {
   },
   chart: {
     title: 'By cycle',
+    month: '{{month}}/{{year}}',
   },
   emptyTitle: 'See the real cost',
   emptyMessage:

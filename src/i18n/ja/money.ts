@@ -21,6 +21,7 @@ export const money: Translation<typeof english> = {
   },
   chart: {
     title: '周期別',
+    month: '{{year}}/{{month}}',
   },
   emptyTitle: '実際の負担がわかる',
   emptyMessage:

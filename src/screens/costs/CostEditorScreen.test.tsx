@@ -102,6 +102,17 @@ it('shows the error under a refused amount', async () => {
   expect(await screen.findByText('Enter a whole number.')).toBeOnTheScreen();
 });
 
+it.each([
+  ['a linked user names', true, 'Aoi'],
+  ['a solo user roles', false, 'The person who attends the clinic'],
+])('offers %s for who was treated', async (_description, isLinked, expectedLabel) => {
+  await renderApp({ isLinked });
+
+  openScreen('CostEditor');
+
+  expect(await screen.findByRole('radio', { name: expectedLabel })).toBeChecked();
+});
+
 it('suggests an earlier payee', async () => {
   await openCostEditor();
 

@@ -1,8 +1,9 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@components/ui/AppText';
 import { Button } from '@components/ui/Button';
+import { FullScreenSheet } from '@components/ui/FullScreenSheet';
 import { Input } from '@components/ui/Input';
 import { Screen } from '@components/ui/Screen';
 import { VStack } from '@components/ui/Stack';
@@ -15,7 +16,6 @@ interface CostPickerProps extends CostSelectionProps {
   onClose: () => void;
 }
 
-/** A modal rather than a `Sheet`, whose scroll view cannot hold a virtualised list. */
 export function CostPicker({ summary, onClose, ...selectionProps }: CostPickerProps): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
@@ -30,7 +30,6 @@ export function CostPicker({ summary, onClose, ...selectionProps }: CostPickerPr
         placeholder={t('claims.coveredCosts.search')}
         returnKeyType="search"
         autoCorrect={false}
-        value={query}
         onChangeText={setQuery}
       />
     </VStack>
@@ -44,11 +43,11 @@ export function CostPicker({ summary, onClose, ...selectionProps }: CostPickerPr
     </>
   );
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <FullScreenSheet accessibilityLabel={t('claims.coveredCosts.label')} onClose={onClose}>
       <Screen header={header} footer={footer} isScrollable={false}>
         <CostPickerList {...selectionProps} query={deferredQuery} />
       </Screen>
-    </Modal>
+    </FullScreenSheet>
   );
 }
 

@@ -8,10 +8,12 @@ import { SectionTitle } from '@components/ui/SectionTitle';
 import { TextButton } from '@components/ui/TextButton';
 import { Touchable } from '@components/ui/Touchable';
 import { groupCostsByCycle, sumCosts } from '@domain/costs';
+import { getYear } from '@domain/deduction';
 import type { Cost, Cycle } from '@domain/records';
 import { useCycles } from '@hooks/queries/useCycles';
 import { getCostGroupTitle } from '@i18n/costText';
-import { formatDate, formatNumber, formatYen, joinDetails } from '@i18n/format';
+import { formatNumber, formatYen, joinDetails } from '@i18n/format';
+import { i18n } from '@i18n/i18n';
 import { spacing, typography } from '@theme/tokens';
 import { useTheme } from '@theme/useTheme';
 import { getBarHeight, getColumnWidth, MAX_BAR_HEIGHT } from '../chartLayout';
@@ -113,14 +115,19 @@ function ChartColumn({ cycle, amountYen, width, barHeight, onPress }: ChartColum
         />
       </View>
       <AppText variant="tab" color={textColor} align="center" numberOfLines={2}>
-        {cycle && cycle.label === null ? formatDate(cycle.startDate, 'shortMonth') : title}
+        {cycle && cycle.label === null ? getMonthLabel(cycle.startDate) : title}
       </AppText>
     </Touchable>
   );
 }
 
+/** Numeric, because a month's name and year do not fit one line of a column. */
+function getMonthLabel(date: string): string {
+  return i18n.t('money.chart.month', { year: getYear(date), month: Number(date.slice(5, 7)) });
+}
+
 const styles = StyleSheet.create({
-  column: { gap: spacing.xs, paddingBottom: spacing.xs },
+  column: { gap: spacing.xs, paddingHorizontal: 2, paddingBottom: spacing.xs },
   bar: { width: 44, borderRadius: 6 },
   plot: { alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs },
 });
