@@ -4,7 +4,6 @@ import {
   chooseOption,
   fillField,
   getText,
-  pickDateTime,
   pressButton,
   pressTab,
   pressText,
@@ -123,7 +122,9 @@ test('a trigger shot after midnight', async ({ openPhone, capture, t }) => {
   await fillField(phone, t('medicines.editor.name'), 'Ovidrel');
   await chooseOption(phone, t('medicines.types.injection_syringe'));
   await chooseOption(phone, t('medicines.editor.repeats.once'));
-  await pickDateTime(phone, t('common.time'), '00:30');
+  await pressButton(phone, t('common.time'));
+  await phone.getByLabel(`${t('common.time')} picker`).fill('00:30');
+  await pressButton(phone, t('common.done'));
   await scrollToText(phone, t('medicines.editor.when'));
   await capture(phone, 'medicines-editor-once');
   await pressButton(phone, t('medicines.editor.save'));
