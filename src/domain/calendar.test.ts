@@ -1,3 +1,4 @@
+import { buildCalendarRecords } from '@test/buildCalendarRecords';
 import { buildCycle, buildEmbryo, buildPregnancyTest, buildVisit } from '@test/factories';
 import { listCalendarItems, type CalendarRecords } from './calendar';
 
@@ -5,16 +6,7 @@ const cycle = buildCycle({ id: 'cycle-1', startDate: '2027-01-04' });
 const positiveTest = buildPregnancyTest({ date: '2027-01-30', urineResult: 'positive' });
 
 function listItems(records: Partial<CalendarRecords>) {
-  const emptyRecords = {
-    cycles: [],
-    visits: [],
-    labValues: [],
-    ivfRecords: [],
-    embryos: [],
-    pregnancyTests: [],
-    calendarEvents: [],
-  };
-  return listCalendarItems({ ...emptyRecords, ...records });
+  return listCalendarItems(buildCalendarRecords(records));
 }
 
 function listPredictions(records: Partial<CalendarRecords>) {

@@ -1,3 +1,4 @@
+import { buildCalendarRecords } from '@test/buildCalendarRecords';
 import {
   buildCalendarEvent,
   buildCycle,
@@ -13,16 +14,7 @@ const cycle = buildCycle({ id: 'cycle-1', startDate: '2027-01-04' });
 const scheduledTransfer = buildCalendarEvent({ kind: 'transfer', cycleId: 'cycle-1' });
 
 function listItems(records: Partial<CalendarRecords>) {
-  const items = listCalendarItems({
-    cycles: [],
-    visits: [],
-    labValues: [],
-    ivfRecords: [],
-    embryos: [],
-    pregnancyTests: [],
-    calendarEvents: [],
-    ...records,
-  });
+  const items = listCalendarItems(buildCalendarRecords(records));
   const context = {
     currentDate: now.date,
     activeCycleId: 'cycle-1',
