@@ -37,6 +37,10 @@ def test_join_after_deleting_every_record_needs_no_choice(inviter, invitee):
     assert invitee.join(inviter.create_invite()).status_code == 200
 
 
+def test_join_that_brings_no_records_succeeds(inviter, outsider):
+    assert outsider.join(inviter.create_invite(), "bring").status_code == 200
+
+
 def test_discarded_records_are_gone(inviter, invitee):
     invitee.join(inviter.create_invite(), "discard")
 

@@ -71,12 +71,14 @@ def load_known_records(
     connection: Connection, couple_id: CoupleId, keys: Set[RecordKey]
 ) -> KnownRecords:
     """Load the state of `keys`, of any types, in one query."""
+    known = KnownRecords({}, set())
+    if not keys:
+        return known
     record_types = frozenset(key.record_type for key in keys)
     if len(record_types) > MAX_SELECTED_TYPE_COUNT:
         record_types = frozenset(RECORD_TYPES)
     parameters = {"couple_id": couple_id, "ids": [key.id for key in keys]}
     rows = _prepare_query(record_types).execute(connection, parameters)
-    known = KnownRecords({}, set())
     for type_name, record_id, revision, updated_at, updated_by in rows:
         key = RecordKey(RECORD_TYPES_BY_NAME[type_name], record_id)
         if key not in keys:  # Records of two types may have the same id.
