@@ -45,7 +45,7 @@ test('a linked couple and Settings', async ({ openPhone, capture, t }) => {
   await pressButton(phone, t('common.save'));
   await pressText(phone, t('settings.display.language'));
   await capture(phone, 'settings-language');
-  await chooseOption(phone, t('settings.display.options.system'));
+  await phone.getByRole('button', { name: t('common.close') }).click();
   await pressText(phone, t('account.others.label'));
   await capture(phone, 'settings-sign-out-others');
   await pressButton(phone, t('common.cancel'));

@@ -24,10 +24,6 @@ export const costs = {
   date: 'Payment date',
   dateHint: 'This decides the tax year.',
   recipient: 'Who was treated',
-  soloRecipients: {
-    patient: 'The person who attends the clinic',
-    partner: 'The supporting partner',
-  },
   cycleHint: 'Leave it empty for first tests or embryo storage.',
   delete: 'Delete this cost',
   deleteTitle: 'Delete this cost?',

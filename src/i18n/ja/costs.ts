@@ -27,7 +27,6 @@ export const costs: Translation<typeof english> = {
   date: '支払日',
   dateHint: '医療費控除は、支払った日の年で計算します。',
   recipient: '医療を受けた人',
-  soloRecipients: { patient: '通院する人', partner: 'サポートする人' },
   cycleHint: '初期検査や凍結胚の保管料などは、周期なしで記録できます。',
   delete: 'この費用を削除',
   deleteTitle: 'この費用を削除しますか？',

@@ -104,7 +104,7 @@ it('shows the error under a refused amount', async () => {
 
 it.each([
   ['a linked user names', true, 'Aoi'],
-  ['a solo user roles', false, 'The person who attends the clinic'],
+  ['a solo user roles', false, 'Attends the clinic'],
 ])('offers %s for who was treated', async (_description, isLinked, expectedLabel) => {
   await renderApp({ isLinked });
 

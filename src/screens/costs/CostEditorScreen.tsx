@@ -5,7 +5,7 @@ import { CycleField } from '@components/form/CycleField';
 import { DateTimeField } from '@components/form/DateTimeField';
 import { DeleteRecordRow } from '@components/form/DeleteRecordRow';
 import { EditorPage } from '@components/form/EditorPage';
-import { RecipientField } from '@components/form/RecipientField';
+import { RoleField } from '@components/form/RoleField';
 import { TextField } from '@components/form/TextField';
 import { useEditedRecord } from '@components/form/useEditedRecord';
 import { useEditor } from '@components/form/useEditor';
@@ -97,7 +97,7 @@ export function CostEditorScreen({ route: { params } }: MainScreenProps<'CostEdi
         label={t('costs.date')}
         hint={t('costs.dateHint')}
       />
-      <RecipientField control={control} name="recipientRole" />
+      <RoleField control={control} name="recipientRole" label={t('costs.recipient')} />
       <CycleField control={control} name="cycleId" hint={t('costs.cycleHint')} isOptional />
       <TextField control={control} name="note" label={t('common.note')} multiline />
       {cost && (

@@ -1,12 +1,10 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@components/ui/AppText';
 import { Button } from '@components/ui/Button';
-import { FullScreenSheet } from '@components/ui/FullScreenSheet';
 import { Input } from '@components/ui/Input';
-import { Screen } from '@components/ui/Screen';
-import { VStack } from '@components/ui/Stack';
+import { Sheet } from '@components/ui/Sheet';
 import { spacing } from '@theme/tokens';
 import { CostPickerList, type CostSelectionProps } from './CostPickerList';
 
@@ -20,20 +18,6 @@ export function CostPicker({ summary, onClose, ...selectionProps }: CostPickerPr
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const header = (
-    <VStack gap="sm" style={styles.header}>
-      <AppText role="heading" variant="metric">
-        {t('claims.coveredCosts.label')}
-      </AppText>
-      <Input
-        aria-label={t('claims.coveredCosts.search')}
-        placeholder={t('claims.coveredCosts.search')}
-        returnKeyType="search"
-        autoCorrect={false}
-        onChangeText={setQuery}
-      />
-    </VStack>
-  );
   const footer = (
     <>
       <AppText aria-live="polite" variant="bodyStrong" align="center">
@@ -43,12 +27,26 @@ export function CostPicker({ summary, onClose, ...selectionProps }: CostPickerPr
     </>
   );
   return (
-    <FullScreenSheet accessibilityLabel={t('claims.coveredCosts.label')} onClose={onClose}>
-      <Screen header={header} footer={footer} isScrollable={false}>
-        <CostPickerList {...selectionProps} query={deferredQuery} />
-      </Screen>
-    </FullScreenSheet>
+    <Sheet
+      isVisible
+      isScrollable={false}
+      title={t('claims.coveredCosts.label')}
+      footer={footer}
+      onClose={onClose}>
+      <View style={styles.search}>
+        <Input
+          aria-label={t('claims.coveredCosts.search')}
+          placeholder={t('claims.coveredCosts.search')}
+          returnKeyType="search"
+          autoCorrect={false}
+          onChangeText={setQuery}
+        />
+      </View>
+      <CostPickerList {...selectionProps} query={deferredQuery} />
+    </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ header: { padding: spacing.lg, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});
