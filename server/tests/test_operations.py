@@ -92,7 +92,8 @@ def test_restore_cancels_open_invites(app, patient):
 
 
 @pytest.fixture
-def expiring_rows(client, patient, partner):
+def expiring_rows(client, patient, partner, outsider):
+    outsider.request("DELETE", "/account")
     patient.save({**build_upsert("cycle"), "mutationId": "m1"})
     client.post("/auth/request", json={"email": "aoi@example.com", "language": "en"})
 

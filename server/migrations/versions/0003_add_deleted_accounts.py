@@ -10,8 +10,9 @@ down_revision = "0002"
 def upgrade() -> None:
     op.create_table(
         "deleted_accounts",
-        sa.Column("user_id", sa.Uuid(as_uuid=False), nullable=False),
-        sa.PrimaryKeyConstraint("user_id", name=op.f("deleted_accounts_pkey")),
+        sa.Column("user_digest", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("user_digest", name=op.f("deleted_accounts_pkey")),
     )
 
 

@@ -33,6 +33,27 @@ def test_no_push_precedes_the_dose(run_pass, push_sender):
     assert push_sender.pushes == []
 
 
+def test_restarted_plan_outlasts_a_schedule_that_the_stop_cancelled(patient, run_pass, push_sender):
+    def build_change(schedule_id, saved_on, effective_on, **overrides):
+        return build_schedule(
+            schedule_id,
+            updatedAt=f"{saved_on}T00:00:00.000Z",
+            effectiveAt=f"{effective_on}T00:00:00.000Z",
+            **overrides,
+        )
+
+    patient.save(
+        build_deletion("medicationSchedule", "schedule-1"),
+        build_change("cancelled", "2025-03-04", "2025-03-09", endDate="2025-03-10"),
+        build_change("stop", "2025-03-05", "2025-03-05", times=[]),
+        build_change("restart", "2025-03-06", "2025-03-06"),
+    )
+
+    run_pass()
+
+    assert push_sender.get_titles() == [DUE_TITLE]
+
+
 def test_no_follow_up_precedes_30_minutes(run_pass, push_sender):
     run_pass()
     run_pass(minutes=29, seconds=59)

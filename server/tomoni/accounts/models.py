@@ -31,4 +31,5 @@ class DeletedAccount(Model):
 
     __tablename__ = "deleted_accounts"
 
-    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    user_digest: Mapped[str] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime]

@@ -7,7 +7,8 @@ from tomoni.accounts import schemas
 from tomoni.accounts.models import DeletedAccount, User
 from tomoni.auth.caller import load_caller, lock_caller_couple
 from tomoni.auth.models import Session, SignInCode
-from tomoni.auth.sessions import revoke_sessions
+from tomoni.auth.sessions import SESSION_IDLE_TIMEOUT, revoke_sessions
+from tomoni.auth.tokens import compute_digest
 from tomoni.couples.membership import create_solo_couple, delete_couple, update_couple
 from tomoni.database import SessionId, UserId
 from tomoni.events.publishing import publish_change
@@ -66,7 +67,12 @@ def delete_account(services: Services, session_id: SessionId) -> None:
         delete_counters(connection, services.config, [email, user_id])
         revoke_sessions(connection, Session.user_id == user_id)
         connection.execute(delete(User).where(User.id == user_id))
-        connection.execute(insert(DeletedAccount).values(user_id=user_id))
+        connection.execute(
+            insert(DeletedAccount).values(
+                user_digest=_compute_user_digest(services, user_id),
+                expires_at=services.clock() + SESSION_IDLE_TIMEOUT,
+            )
+        )
 
         remaining_ids = [member_id for member_id in couple.member_ids if member_id != user_id]
         if remaining_ids:
@@ -77,6 +83,11 @@ def delete_account(services: Services, session_id: SessionId) -> None:
 
 
 def is_account_deleted(services: Services, user_id: UserId) -> bool:
+    digest = _compute_user_digest(services, user_id)
     with services.engine.connect() as connection:
-        query = select(DeletedAccount).where(DeletedAccount.user_id == user_id)
+        query = select(DeletedAccount).where(DeletedAccount.user_digest == digest)
         return connection.execute(query).first() is not None
+
+
+def _compute_user_digest(services: Services, user_id: UserId) -> str:
+    return compute_digest(services.config, "deleted-account", user_id)

@@ -6,7 +6,7 @@ import click
 from flask import Blueprint
 from sqlalchemy import delete, func, select, update
 
-from tomoni.accounts.models import User
+from tomoni.accounts.models import DeletedAccount, User
 from tomoni.auth.models import Session, SignInCode
 from tomoni.auth.schemas import normalize_email
 from tomoni.auth.sessions import revoke_sessions
@@ -35,6 +35,7 @@ def delete_expired_rows() -> None:
         delete(SignInCode).where(SignInCode.expires_at <= now),
         delete(Invite).where(Invite.expires_at <= now - EXPIRED_INVITE_RETENTION),
         delete(MutationReceipt).where(MutationReceipt.expires_at <= now),
+        delete(DeletedAccount).where(DeletedAccount.expires_at <= now),
         delete(RateLimitCounter).where(RateLimitCounter.expires_at <= now),
     )
     with services.engine.begin() as connection:

@@ -31,6 +31,8 @@ _IS_SUPERSEDED = exists().where(
     _LaterSchedule.plan_id == _Schedule.plan_id,
     _LaterSchedule.effective_at > _Schedule.effective_at,
     _LaterSchedule.effective_at < bindparam("cutoff"),
+    # One that was saved earlier may have been cancelled by a stop.
+    _LaterSchedule.updated_at >= _Schedule.updated_at,
 )
 _IS_RUNNING = exists().where(
     _Schedule.couple_id == MedicationPlan.couple_id,
