@@ -16,7 +16,7 @@ class SocketClient:
     UNAUTHORIZED = '44{"message":"unauthorized"}'
 
     def __init__(self, port: int, auth: object) -> None:
-        self.websocket = websocket.create_connection(
+        self._websocket = websocket.create_connection(
             f"ws://127.0.0.1:{port}/socket.io/?EIO=4&transport=websocket",
             header=PROXY_HEADERS,
             timeout=TIMEOUT_SECONDS,
@@ -26,13 +26,13 @@ class SocketClient:
         self.handshake_packet = self.receive()
 
     def send(self, packet: str) -> None:
-        self.websocket.send(packet)
+        self._websocket.send(packet)
 
     def receive(self) -> str:
         """Return the next packet that is not a ping, or an empty string after a close frame."""
-        while (packet := str(self.websocket.recv())) == self.PING:
+        while (packet := str(self._websocket.recv())) == self.PING:
             self.send(self.PONG)
         return packet
 
     def close(self) -> None:
-        self.websocket.close()
+        self._websocket.close()
