@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '@components/ui/AppText';
 import { HStack } from '@components/ui/Stack';
 import { TextButton } from '@components/ui/TextButton';
@@ -26,6 +26,9 @@ import { useOverdueQuestion } from './useOverdueQuestion';
 import { usePhoneClock } from './usePhoneClock';
 import { usePlanOwnerName } from './usePlanOwnerName';
 
+/** At the default text size. With less room, Skip or Undo wraps below the text. */
+const MIN_TEXT_WIDTH = 140;
+
 interface DoseRowProps {
   dose: Dose;
   /**
@@ -39,6 +42,7 @@ interface DoseRowProps {
 export const DoseRow = memo(function DoseRow({ dose, list = 'day' }: DoseRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const clock = usePhoneClock();
   const logDose = useLogDose();
   const user = useUser();
@@ -73,37 +77,41 @@ export const DoseRow = memo(function DoseRow({ dose, list = 'day' }: DoseRowProp
         accessibilityLabel={accessibilityLabel}
         onPress={() => void logDose(dose, dose.state === 'done' ? 'pending' : 'done')}
       />
-      <Touchable
-        onPress={() => navigation.navigate('Dose', { doseId: dose.id })}
-        style={styles.content}>
-        <AppText
-          variant="bodyStrong"
-          color={dose.state === 'skipped' ? 'textTertiary' : 'text'}
-          style={dose.state === 'skipped' && styles.skipped}>
-          {isHistory ? timeText : title}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {detail}
-        </AppText>
-        {warning ? (
-          <AppText variant="captionStrong" tone="warning">
-            {warning}
+      <HStack gap="xs" wrap style={styles.body}>
+        <Touchable
+          onPress={() => navigation.navigate('Dose', { doseId: dose.id })}
+          style={[styles.content, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <AppText
+            variant="bodyStrong"
+            color={dose.state === 'skipped' ? 'textTertiary' : 'text'}
+            style={dose.state === 'skipped' && styles.skipped}>
+            {isHistory ? timeText : title}
           </AppText>
-        ) : null}
-        <UnsentLabel recordType="doseLog" id={dose.id} />
-      </Touchable>
-      <TextButton
-        label={t(`medicines.dose.${action}`)}
-        accessibilityLabel={t(`medicines.dose.${action}Label`, { dose: accessibilityLabel })}
-        onPress={() => void logDose(dose, isPending ? 'skipped' : 'pending')}
-      />
+          <AppText variant="caption" color="textSecondary">
+            {detail}
+          </AppText>
+          {warning ? (
+            <AppText variant="captionStrong" tone="warning">
+              {warning}
+            </AppText>
+          ) : null}
+          <UnsentLabel recordType="doseLog" id={dose.id} />
+        </Touchable>
+        <TextButton
+          label={t(`medicines.dose.${action}`)}
+          accessibilityLabel={t(`medicines.dose.${action}Label`, { dose: accessibilityLabel })}
+          onPress={() => void logDose(dose, isPending ? 'skipped' : 'pending')}
+        />
+      </HStack>
     </HStack>
   );
 }, isEqual);
 
 const styles = StyleSheet.create({
+  body: { flex: 1 },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.control,
     justifyContent: 'center',
     paddingVertical: spacing.sm + 2,

@@ -33,7 +33,7 @@ it("opens the plan, which names the partner's edit", async () => {
 
   await pressButton(NOTICE);
 
-  expect(await screen.findByText('From Jan 11 11:00 · Saved by Ren')).toBeOnTheScreen();
+  expect(await screen.findByText('From Jan 11 at 11:00 · Saved by Ren')).toBeOnTheScreen();
 });
 
 it('disappears once opened', async () => {

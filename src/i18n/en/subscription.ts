@@ -1,7 +1,7 @@
 export const subscription = {
   title: 'Subscription',
   productName: 'Tomoni Plus',
-  tagline: 'Two of you to remember every dose.',
+  tagline: 'Remember every dose together.',
   status: {
     free: 'You’re on the free plan',
     active: 'Active',

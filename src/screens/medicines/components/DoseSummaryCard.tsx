@@ -31,16 +31,16 @@ export function DoseSummaryCard({ dose }: { dose: Dose }): ReactNode {
   const name = usePlanOwnerName(plan.ownerRole);
   const question = useOverdueQuestion([dose]);
   const changeText = getDoseChangeText(dose);
+  const details = joinDetails([
+    t(`medicines.types.${plan.type}`),
+    name && t('medicines.forOwner', { name }),
+  ]);
   return (
     <Card isProminent>
       <PageIntro
         icon={MEDICATION_ICONS[plan.type]}
         title={getDoseTitle(dose)}
-        message={joinDetails([
-          getDoseDateTimeText(dose, clock),
-          t(`medicines.types.${plan.type}`),
-          name && t('medicines.forOwner', { name }),
-        ])}
+        message={`${getDoseDateTimeText(dose, clock)}\n${details}`}
       />
       <HStack gap="sm" wrap style={styles.pills}>
         <Pill

@@ -29,7 +29,10 @@ export function ScheduleHistory({
     const { date, time } = toWallClock(effectiveAt, plan.timeZone);
     const dateText = formatShortDate(date, toWallClock(now, plan.timeZone).date);
     return t('medicines.schedule.from', {
-      date: time === '00:00' ? dateText : `${dateText} ${formatTime(time)}`,
+      date:
+        time === '00:00'
+          ? dateText
+          : t('medicines.time.onDate', { date: dateText, time: formatTime(time) }),
     });
   }
 

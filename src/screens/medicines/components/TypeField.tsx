@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { MEDICATION_ICONS } from '@components/doses/medicationIcons';
 import { FieldFrame } from '@components/form/FieldFrame';
 import { AppText } from '@components/ui/AppText';
@@ -12,6 +13,9 @@ import { radius, sizes, spacing } from '@theme/tokens';
 import { useTheme } from '@theme/useTheme';
 import type { PlanForm } from '../planForm';
 
+/** At the default text size. Larger text gets two columns. */
+const MIN_TILE_WIDTH = 64;
+
 interface TypeFieldProps {
   form: PlanForm;
   isNewPlan: boolean;
@@ -21,6 +25,7 @@ interface TypeFieldProps {
 export function TypeField({ form, isNewPlan }: TypeFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
   const { control, getValues, setValue } = form;
   const { field, fieldState } = useController({ control, name: 'type' });
@@ -47,7 +52,11 @@ export function TypeField({ form, isNewPlan }: TypeFieldProps): ReactNode {
               aria-checked={isSelected}
               aria-label={t(`medicines.types.${type}`)}
               onPress={() => selectType(type)}
-              style={[styles.tile, isSelected && styles.selected]}>
+              style={[
+                styles.tile,
+                { minWidth: MIN_TILE_WIDTH * fontScale },
+                isSelected && styles.selected,
+              ]}>
               <Icon size={sizes.tabIcon} color={colors[color]} />
               <AppText variant="captionStrong" color={color} align="center">
                 {t(`medicines.types.${type}`)}
