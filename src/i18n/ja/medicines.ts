@@ -5,7 +5,7 @@ export const medicines: Translation<typeof english> = {
   add: 'お薬を追加',
   views: {
     doses: '予定',
-    plans: 'お薬リスト',
+    plans: 'お薬一覧',
   },
   types: {
     injection_pen: 'ペン注射',
