@@ -1,9 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { SyncRecord } from '@domain/records';
 import { buildPlanRecords, toTokyoInstant } from '@test/doseFixtures';
 import { buildDoseLog, buildMedicationSchedule } from '@test/factories';
 import { openScreen, renderApp } from '@test/renderApp';
-import { pressButton, runAndFlush } from '@test/userActions';
+import { pressButton } from '@test/userActions';
 
 async function openPlan(extraRecords: SyncRecord[] = [], planId = 'plan-1') {
   const records = [...buildPlanRecords(), buildDoseLog(), ...extraRecords];
@@ -61,12 +61,13 @@ it('cancels a planned change', async () => {
 });
 
 it('says that reminders are off when Settings has turned them off', async () => {
-  await openPlan();
-  openScreen('Settings');
-  const reminderSwitch = await screen.findByRole('switch', { name: /^Medicine reminders/ });
+  await renderApp({
+    records: buildPlanRecords(),
+    arrange: ({ server, user }) =>
+      Object.assign(server.findUser(user.email) ?? {}, { notifyEnabled: false }),
+  });
 
-  await runAndFlush(() => fireEvent(reminderSwitch, 'valueChange', false));
-  await pressButton('Back');
+  openScreen('MedicationPlan', { planId: 'plan-1' });
 
   expect(await screen.findByText('Reminders off in Settings')).toBeOnTheScreen();
 });
