@@ -7,6 +7,8 @@ export type NumberInput =
 
 const PLAIN_NUMBER = /^-?(\d+\.?\d*|\.\d+)$/;
 const GROUPED_NUMBER = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
+/** Japanese counts in units of 10,000: `10万`, `1.5万`, `1万2,000`. */
+const TEN_THOUSANDS = /^(\d+(?:\.\d{1,4})?)万(\d,?\d{3})?$/;
 const DIGITS_AND_SEPARATORS = /^-?\d[\d,. ]*$/;
 
 /** Converts full-width characters to their ASCII forms and removes surrounding spaces. */
@@ -28,6 +30,13 @@ export function parseNumberInput(text: string, units: readonly string[] = []): N
   const digits = units.reduce(removeUnit, normalizedText);
   if (PLAIN_NUMBER.test(digits) || GROUPED_NUMBER.test(digits)) {
     return { kind: 'number', value: Number(digits.replaceAll(',', '')) };
+  }
+  const [, count, remainder = '0'] = TEN_THOUSANDS.exec(digits) ?? [];
+  if (count !== undefined) {
+    return {
+      kind: 'number',
+      value: Math.round(Number(count) * 10_000) + Number(remainder.replace(',', '')),
+    };
   }
   return { kind: DIGITS_AND_SEPARATORS.test(digits) ? 'ambiguous' : 'invalid' };
 }

@@ -24,7 +24,7 @@ export function getCycleOption(cycle: Cycle): { value: string; label: string; de
     detail: joinDetails([
       i18n.t(`cycles.steps.${cycle.step}`),
       formatDate(cycle.startDate, 'full'),
-      cycle.status === 'active' && i18n.t('cycles.active'),
+      i18n.t(cycle.outcome ? `cycles.outcomes.${cycle.outcome}` : 'cycles.active'),
     ]),
   };
 }

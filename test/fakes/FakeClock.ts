@@ -1,6 +1,6 @@
 import type { Clock } from '@services/AppServices';
 
-export const DEFAULT_NOW = '2027-01-11T09:41:00+09:00';
+const DEFAULT_NOW = '2027-01-11T09:41:00+09:00';
 
 /** Stands still until a test moves it. */
 export class FakeClock implements Clock {

@@ -27,8 +27,10 @@ export function ChoiceField<Values extends FieldValues, Output, Value extends st
   const { field, fieldState } = useController({ control, name });
 
   function selectValue(value: Value): void {
-    field.onChange(value);
-    onChange?.(value);
+    if (value !== field.value) {
+      field.onChange(value);
+      onChange?.(value);
+    }
   }
 
   return (

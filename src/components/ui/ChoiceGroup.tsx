@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { RadioGroup } from 'react-native-radio-buttons-group';
+import { View } from 'react-native';
+import { RadioButton } from 'react-native-radio-buttons-group';
 import { createStylesHook } from '@theme/createStylesHook';
 import { radius, sizes, spacing } from '@theme/tokens';
 import { useTheme } from '@theme/useTheme';
@@ -41,6 +42,7 @@ export function ChoiceGroup<Value extends string>({
     borderColor: option.value === value ? colors.primary : colors.textTertiary,
     size: 22,
     containerStyle: [styles.option, isGrid && styles.gridOption],
+    selected: option.value === value,
     onPress: () => onChange(option.value),
     label: (
       <VStack style={styles.label}>
@@ -53,20 +55,21 @@ export function ChoiceGroup<Value extends string>({
       </VStack>
     ),
   }));
+  // The library's RadioGroup ignores a press on the selected option, which must close a sheet.
   return (
-    <RadioGroup
-      accessibilityLabel={accessibilityLabel}
-      radioButtons={radioButtons}
-      selectedId={value ?? undefined}
-      layout={layout}
-      containerStyle={[styles.group, layout === 'row' && styles.wrappingGroup]}
-    />
+    <View
+      role="radiogroup"
+      aria-label={accessibilityLabel}
+      style={[styles.group, layout === 'row' && styles.wrappingGroup]}>
+      {radioButtons.map((radioButton) => (
+        <RadioButton key={radioButton.id} {...radioButton} />
+      ))}
+    </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
   group: {
-    alignItems: 'stretch',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radius.button,
@@ -74,7 +77,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  wrappingGroup: { flexWrap: 'wrap', columnGap: spacing.md },
+  wrappingGroup: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   option: {
     minHeight: sizes.touchTarget,
     maxWidth: '100%',

@@ -8,6 +8,7 @@ export const home = {
   settings: 'Settings',
   cycleDay: 'Cycle day',
   daysToStart: 'Days to go',
+  gaugeLabel: '{{label}} {{value}}',
   cycleCosts: 'This cycle’s costs',
   cyclesDetail: 'Start new, switch or look back',
   closed: { title: 'At your own pace', message: 'No cycle is active. Your records are all here.' },

@@ -11,6 +11,7 @@ export const home: Translation<typeof english> = {
   settings: '設定',
   cycleDay: '日目',
   daysToStart: '日後に開始',
+  gaugeLabel: '{{value}}{{label}}',
   cycleCosts: 'この周期の費用',
   cyclesDetail: '新しく始める・切り替える・振り返る',
   closed: {

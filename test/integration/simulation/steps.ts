@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-export const DEVICE_COUNT = 3;
+const DEVICE_COUNT = 3;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** `choice` picks the target among the records that the device shows. */

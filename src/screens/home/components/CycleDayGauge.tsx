@@ -37,7 +37,7 @@ export function CycleDayGauge({ day, expectedDayCount }: CycleDayGaugeProps): Re
   return (
     <View
       accessible
-      aria-label={`${label} ${value}`}
+      aria-label={t('home.gaugeLabel', { label, value })}
       style={[styles.gauge, { width: size, height: size }]}>
       <Svg
         width={size}
