@@ -1,9 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
 
-// Screens under the current one stay in the DOM, so every locator is limited to what is visible.
+// Other tabs and the screens under the current one stay in the DOM, where they are `aria-hidden`.
 
 export function getText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
+  return page
+    .getByText(text, { exact: true })
+    .and(page.locator(':not([aria-hidden="true"] *):visible'));
 }
 
 export function getField(page: Page, label: string): Locator {

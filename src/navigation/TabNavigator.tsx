@@ -6,6 +6,7 @@ import { MedicinesScreen } from '@screens/medicines/MedicinesScreen';
 import { MoneyScreen } from '@screens/money/MoneyScreen';
 import { RecordsScreen } from '@screens/records/RecordsScreen';
 import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
 import type { TabParamList } from './types';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -13,7 +14,12 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, lazy: false }}
+      screenLayout={({ route, navigation, children }) => (
+        <TabScene routeKey={route.key} navigation={navigation}>
+          {children}
+        </TabScene>
+      )}
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}>
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Calendar" component={CalendarScreen} />

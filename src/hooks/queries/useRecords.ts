@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { startTransition, useCallback, useContext, useEffect, useReducer } from 'react';
 import { queryKeys } from '@api/queryKeys';
 import { useAccountConnection } from '@context/AccountContext';
+import { VisibilityContext } from '@context/VisibilityContext';
 import type { RecordOf, RecordsGetter, RecordType } from '@domain/records';
 
 /** The array and each record keep their identity until they change. The order is unspecified. */
@@ -30,15 +31,31 @@ function useRecordsQuery<Type extends RecordType, Selection>(
   recordType: Type,
   select: (records: readonly RecordOf<Type>[]) => Selection,
 ): Selection {
-  const getRecords = useRecordsGetter();
-  return useQuery({
+  const { store } = useAccountConnection();
+  const isVisible = useContext(VisibilityContext);
+  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  const { data } = useQuery({
     queryKey: queryKeys.records(recordType),
-    queryFn: () => getRecords(recordType),
-    initialData: () => getRecords(recordType),
+    queryFn: () => store.getRecords(recordType),
+    initialData: () => store.getRecords(recordType),
     staleTime: 'static',
     structuralSharing: false,
     select,
-  }).data;
+    notifyOnChangeProps: () => (isVisible() ? ['data'] : []),
+  });
+
+  // A query's own notification always renders urgently. A hidden tab renders in a transition
+  // instead, so that a save waits only for the screen that the user sees.
+  useEffect(
+    () =>
+      store.subscribe(() => {
+        if (!isVisible() && select(store.getRecords(recordType)) !== data) {
+          startTransition(requestRender);
+        }
+      }),
+    [data, isVisible, recordType, select, store],
+  );
+  return data;
 }
 
 function selectAll<Records>(records: Records): Records {
