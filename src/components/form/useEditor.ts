@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import { useForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import type { RecordChange, SyncRecord } from '@domain/records';
@@ -48,10 +47,9 @@ export function useEditor<Values extends FieldValues, Output>({
   buildChanges,
   hasPendingInput = false,
 }: EditorOptions<Values, Output>): Editor<Values, Output> {
-  const navigation = useNavigation();
   const trySaveChanges = useTrySaveChanges();
   const [initialValues] = useState(values);
-  const [phase, setPhase] = useState<'editing' | 'saving' | 'saved'>('editing');
+  const [isSaving, setIsSaving] = useState(false);
   const isSubmittingRef = useRef(false);
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema),
@@ -59,21 +57,17 @@ export function useEditor<Values extends FieldValues, Output>({
     shouldFocusError: false,
   });
   const { isDirty, submitCount } = form.formState;
-  const isSaving = phase !== 'editing';
   const hasPartnerChange = useRemoteChanges(form, { values, records }, isSaving);
-
-  useDiscardConfirmation((isDirty || hasPendingInput) && phase !== 'saved');
-
-  // Closing waits for a render, in which the discard confirmation is switched off.
-  useEffect(() => {
-    if (phase === 'saved') {
-      navigation.goBack();
-    }
-  }, [navigation, phase]);
+  const closeScreen = useDiscardConfirmation(isDirty || hasPendingInput);
 
   async function saveAndClose(changes: RecordChange[]): Promise<void> {
-    setPhase('saving');
-    setPhase((await trySaveChanges(changes)) ? 'saved' : 'editing');
+    // A save usually ends before this transition, so the form closes without rendering again.
+    startTransition(() => setIsSaving(true));
+    if (await trySaveChanges(changes)) {
+      closeScreen();
+    } else {
+      setIsSaving(false);
+    }
   }
 
   function submitWith(getChanges: ChangeBuilder<Output>): void {

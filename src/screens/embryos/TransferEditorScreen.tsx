@@ -4,10 +4,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CycleDateNotice } from '@components/form/CycleDateNotice';
 import { DateAndTimeFields } from '@components/form/DateAndTimeFields';
+import { CycleField } from '@components/form/CycleField';
 import { DateTimeField } from '@components/form/DateTimeField';
 import { DeleteRecordRow } from '@components/form/DeleteRecordRow';
 import { EditorPage } from '@components/form/EditorPage';
-import { SelectField } from '@components/form/SelectField';
 import { useEditor } from '@components/form/useEditor';
 import { MissingRecordPage } from '@components/MissingRecordPage';
 import { AppText } from '@components/ui/AppText';
@@ -16,7 +16,7 @@ import { RowGroup } from '@components/ui/RowGroup';
 import { buildUndoTransferChanges, sortEmbryos } from '@domain/embryos';
 import { useCycles } from '@hooks/queries/useCycles';
 import { useCurrentDate } from '@hooks/useNow';
-import { getCycleDayText, getCycleOption } from '@i18n/cycleText';
+import { getCycleDayText } from '@i18n/cycleText';
 import type { MainScreenProps } from '@navigation/types';
 import { IvfCycleRequiredPage } from '@screens/ivf/components/IvfCycleRequiredPage';
 import { EmbryoPicker } from './components/EmbryoPicker';
@@ -86,12 +86,7 @@ export function TransferEditorScreen({
         requiredStep="ivf"
         onChangeCycle={(id) => setValue('cycleId', id, { shouldDirty: true })}
       />
-      <SelectField
-        control={control}
-        name="cycleId"
-        label={t('cycles.cycle')}
-        options={cycles.map(getCycleOption)}
-      />
+      <CycleField control={control} name="cycleId" cycles={cycles} />
       <EmbryoPicker control={control} embryos={embryos} />
       {isScheduling && embryos.length > 0 && (
         <AppText variant="caption" color="textTertiary">
