@@ -1,8 +1,6 @@
-import { TZDate } from '@date-fns/tz';
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { fromEpochDay, toEpochDay, toWallClock } from './doses/zonedTime';
 
 // A calendar date is a `YYYY-MM-DD` string and a time of day is `HH:mm`. Both sort as text.
 
@@ -28,18 +26,18 @@ export function toTimeString(value: Date): string {
 }
 
 export function getDateInZone(instant: Date, timeZone: string): string {
-  return toDateString(new TZDate(instant, timeZone));
+  return toWallClock(instant, timeZone).date;
 }
 
 export function getTimeInZone(instant: Date, timeZone: string): string {
-  return toTimeString(new TZDate(instant, timeZone));
+  return toWallClock(instant, timeZone).time;
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {
-  return toDateString(addDays(parseDate(date), dayCount));
+  return fromEpochDay(toEpochDay(date) + dayCount);
 }
 
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: string, endDate: string): number {
-  return differenceInCalendarDays(parseDate(endDate), parseDate(startDate));
+  return toEpochDay(endDate) - toEpochDay(startDate);
 }

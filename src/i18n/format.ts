@@ -13,9 +13,17 @@ export type DateStyle = keyof typeof common.datePatterns;
 // English and Japanese group digits identically.
 const NUMBER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 6 });
 
+/** Lists format the same dates on every render, and date-fns parses the pattern on every call. */
+const formattedDates = new Map<string, string>();
+
 export function formatDate(date: string, style: DateStyle): string {
+  const key = `${i18n.language} ${style} ${date}`;
   const locale = i18n.language === 'ja' ? ja : enUS;
-  return format(parseDate(date), i18n.t(`common.datePatterns.${style}`), { locale });
+  const text =
+    formattedDates.get(key) ??
+    format(parseDate(date), i18n.t(`common.datePatterns.${style}`), { locale });
+  formattedDates.set(key, text);
+  return text;
 }
 
 /** Includes the year only when it differs from the year of `currentDate`. */

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import type { TextProps, TextStyle } from 'react-native';
-import { Text } from 'react-native-paper';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Colors } from '@theme/colors';
 import { typography, type TextVariant } from '@theme/tokens';
 import type { Tone } from '@theme/tones';
@@ -12,24 +11,32 @@ interface AppTextProps extends TextProps {
   color?: keyof Colors;
   /** Takes precedence over `color`. */
   tone?: Tone;
-  align?: TextStyle['textAlign'];
+  align?: keyof typeof alignStyles;
 }
 
 export function AppText({
   variant = 'body',
   color = 'text',
   tone,
-  align,
+  align = 'left',
   style,
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors, tones } = useTheme();
-  const textStyle = { color: tone ? tones[tone].text : colors[color], textAlign: align ?? 'auto' };
+  const colorStyle = { color: tone ? tones[tone].text : colors[color] };
   return (
     <Text
       lineBreakStrategyIOS="push-out"
       {...textProps}
-      style={[typography[variant], textStyle, style]}
+      style={[variantStyles[variant], alignStyles[align], colorStyle, style]}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(typography);
+
+const alignStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

@@ -9,25 +9,48 @@ interface StackProps extends ViewProps {
 }
 
 interface HStackProps extends StackProps {
-  align?: 'center' | 'flex-start' | 'flex-end' | 'stretch';
+  align?: keyof typeof rowStyles;
   wrap?: boolean;
 }
 
 export function VStack({ gap, grow, style, ...viewProps }: StackProps): ReactNode {
-  return <View {...viewProps} style={[gap && { gap: spacing[gap] }, grow && styles.grow, style]} />;
+  return <View {...viewProps} style={[gap && gapStyles[gap], grow && styles.grow, style]} />;
 }
 
-export function HStack({ align = 'center', wrap, style, ...stackProps }: HStackProps): ReactNode {
+export function HStack({
+  align = 'center',
+  wrap,
+  gap,
+  grow,
+  style,
+  ...viewProps
+}: HStackProps): ReactNode {
   return (
-    <VStack
-      {...stackProps}
-      style={[styles.row, { alignItems: align }, wrap && styles.wrap, style]}
+    <View
+      {...viewProps}
+      style={[
+        rowStyles[align],
+        wrap && styles.wrap,
+        gap && gapStyles[gap],
+        grow && styles.grow,
+        style,
+      ]}
     />
   );
 }
 
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])),
+);
+
+const rowStyles = StyleSheet.create({
+  center: { flexDirection: 'row', alignItems: 'center' },
+  'flex-start': { flexDirection: 'row', alignItems: 'flex-start' },
+  'flex-end': { flexDirection: 'row', alignItems: 'flex-end' },
+  stretch: { flexDirection: 'row', alignItems: 'stretch' },
+});
+
 const styles = StyleSheet.create({
   grow: { flex: 1 },
-  row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
 });
