@@ -21,6 +21,15 @@ test('signing in', async ({ openPhone, request, capture, t }) => {
   await capture(phone, 'display-name');
 });
 
+test('a slow first sync', async ({ openPhone, capture, t }) => {
+  const phone = await openPhone(null);
+  const { user } = await TestAccount.create('Aoi');
+  await phone.route('**/sync*', () => undefined);
+  await phone.goto(`/?login=${user.email}`);
+  await getText(phone, t('common.loading')).waitFor();
+  await capture(phone, 'startup-loading');
+});
+
 test('a failed first sync', async ({ openPhone, capture, t }) => {
   const phone = await openPhone(null);
   const { user } = await TestAccount.create('Aoi');

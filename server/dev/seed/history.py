@@ -20,8 +20,8 @@ def build_history(now: datetime, patient_id: str) -> list[Upsert]:
 
 
 def _add_timed_cycle(history: HistoryBuilder) -> None:
-    history.add_cost(None, -175, 21_500, note="First tests")
     cycle_id = history.add_cycle("timing", "First try", -160, "not_pregnant")
+    history.add_cost(cycle_id, -158, 21_500, note="First tests")
     visit_id = history.add_visit(cycle_id, -158, 8_200, endometrium_mm=4.1)
     history.add_findings(visit_id, [], [], E2=38, LH=4.8, FSH=7.2, AMH=2.4)
     visit_id = history.add_visit(cycle_id, -149, 4_200, endometrium_mm=9.2)

@@ -14,7 +14,7 @@ interface SectionTitleProps {
 
 export function SectionTitle({ title, caption, action, isInCard }: SectionTitleProps): ReactNode {
   return (
-    <HStack gap="md" style={[styles.container, !isInCard && styles.outsideCard]}>
+    <HStack wrap style={[styles.container, !isInCard && styles.outsideCard]}>
       <AppText role="heading" variant="heading" style={styles.shrink}>
         {title}
       </AppText>
@@ -29,7 +29,7 @@ export function SectionTitle({ title, caption, action, isInCard }: SectionTitleP
 }
 
 const styles = StyleSheet.create({
-  container: { justifyContent: 'space-between' },
+  container: { columnGap: spacing.md, justifyContent: 'space-between' },
   outsideCard: { marginTop: spacing.sm },
   shrink: { flexShrink: 1 },
   // The action's touch target is taller than the title, and must not add to its height.

@@ -81,6 +81,8 @@ export const cycles = {
     embryo_one: '{{count}} embryo',
     embryo_other: '{{count}} embryos',
     frozen: '{{count}} still frozen',
+    keepsTransfer:
+      'Embryos transferred in this cycle stay marked as transferred. To change that, undo the transfer first.',
     transferredElsewhere: '{{count}} transferred in another cycle, which loses that transfer',
     pregnancyTest_one: '{{count}} pregnancy test',
     pregnancyTest_other: '{{count}} pregnancy tests',

@@ -80,6 +80,8 @@ export const cycles: Translation<typeof english> = {
     ivfRecord_other: '採卵・培養の記録 {{count}}件',
     embryo_other: '胚 {{count}}個',
     frozen: 'うち{{count}}個は凍結保存中',
+    keepsTransfer:
+      'この周期で移植した胚は「移植済み」のまま残ります。戻すには、先に移植を取り消してください。',
     transferredElsewhere: 'ほかの周期で移植した{{count}}個は、移植の記録も消えます',
     pregnancyTest_other: '妊娠判定 {{count}}件',
     calendarEvent_other: '予定 {{count}}件',

@@ -69,9 +69,9 @@ export const medicines: Translation<typeof english> = {
       skipped: 'スキップ',
     },
     log: {
-      byYou: '{{time}}に{{state}}',
-      byPartner: '{{time}}に{{state}}（{{name}}さん）',
-      byUnknown: '{{time}}に{{state}}',
+      byYou: '{{state}}（{{time}}）',
+      byPartner: '{{state}}（{{name}}さん {{time}}）',
+      byUnknown: '{{state}}（{{time}}）',
     },
     lateLog: {
       byYou: '{{state}}（{{time}}に記録）',

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { ErrorState } from '@components/ui/ErrorState';
-import { Logo } from '@components/ui/Logo';
+import { LoadingState } from '@components/ui/LoadingState';
 import { Screen } from '@components/ui/Screen';
 
 /** Continues the launch screen while data loads. With `onRetry`, reports that loading failed. */
@@ -17,12 +16,8 @@ export function StartupScreen({ onRetry }: { onRetry?: () => void }): ReactNode 
           onRetry={onRetry}
         />
       ) : (
-        <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.logo}>
-          <Logo width={112} />
-        </View>
+        <LoadingState message={t('common.loading')} />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ logo: { alignItems: 'center' } });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@components/ui/AppText';
+import { Notice } from '@components/ui/Notice';
 import { Row } from '@components/ui/Row';
 import { RowGroup } from '@components/ui/RowGroup';
 import { sumCosts } from '@domain/costs';
@@ -23,7 +24,8 @@ const LISTED_TYPES = [
 /** Lists what deleting `cycle` also deletes. */
 export function CycleContents({ cycle }: { cycle: Cycle }): ReactNode {
   const { t } = useTranslation();
-  const records = listDescendants(cycle, useRecordsGetter());
+  const getRecords = useRecordsGetter();
+  const records = listDescendants(cycle, getRecords);
   const names = joinDetails(useRunningCyclePlans(cycle.id).map((plan) => plan.name));
   const embryos = records.filter((record) => record.recordType === 'embryo');
   const frozenCount = embryos.filter(({ status }) => status === 'frozen').length;
@@ -40,11 +42,17 @@ export function CycleContents({ cycle }: { cycle: Cycle }): ReactNode {
     ]),
   };
 
+  const keepsTransfer = getRecords('embryo').some(
+    (embryo) => embryo.transferCycleId === cycle.id && !embryos.includes(embryo),
+  );
+  const transferNotice = keepsTransfer && <Notice message={t('cycles.deletion.keepsTransfer')} />;
+
   if (records.length === 0) {
-    return null;
+    return transferNotice;
   }
   return (
     <>
+      {transferNotice}
       <AppText variant="captionStrong" color="textSecondary">
         {t('cycles.deletion.contents')}
       </AppText>
