@@ -69,6 +69,19 @@ describe('at launch', () => {
     expect(services.tokenStorage.token).toBeNull();
   });
 
+  test('an unreadable token leads to a sign-in that keeps the queue', async () => {
+    const { server, patient, services, relaunch } = await arrangeSession();
+    jest.spyOn(services.tokenStorage, 'getToken').mockRejectedValue(new Error('Cannot decrypt.'));
+
+    const getState = await relaunch();
+    expect(getState().session.status).toBe('signedOut');
+    await getState().startSession({ token: server.createSession(patient), user: patient });
+
+    const store = getState().signedInUser?.store;
+    await store?.load();
+    expect(store?.queue.getPending()).toHaveLength(1);
+  });
+
   test('unreadable storage is an error that a retry recovers from', async () => {
     const { services, relaunch } = await arrangeSession();
     services.storage.setFailing(true);

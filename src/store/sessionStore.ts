@@ -93,7 +93,11 @@ export function createSessionStore(services: AppServices): SessionStore {
         await setSignedOut(null);
         return;
       }
-      const token = await tokenStorage.getToken();
+      // A corrupt keychain entry fails on every retry. A sign-in replaces it and keeps the data.
+      const token = await tokenStorage.getToken().catch((error: unknown) => {
+        reportError(error);
+        return null;
+      });
       if (token === null) {
         await setSignedOut(storedSession.email);
       } else {

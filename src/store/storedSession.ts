@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '@services/AppServices';
 
 /** Names the owner of the stored account data. The token is in the keychain. */
-export interface StoredSession {
+interface StoredSession {
   userId: string;
   email: string;
 }
