@@ -27,7 +27,11 @@ export function Notice({
   const content = (
     <>
       <Icon size={sizes.icon} color={text} />
-      <AppText aria-live="polite" variant="captionStrong" tone={tone} style={styles.message}>
+      <AppText
+        accessibilityLiveRegion="polite"
+        variant="captionStrong"
+        tone={tone}
+        style={styles.message}>
         {message}
       </AppText>
       {onPress && <ChevronRight size={sizes.icon} color={text} />}

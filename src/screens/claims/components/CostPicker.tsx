@@ -20,7 +20,7 @@ export function CostPicker({ summary, onClose, ...selectionProps }: CostPickerPr
   const deferredQuery = useDeferredValue(query);
   const footer = (
     <>
-      <AppText aria-live="polite" variant="bodyStrong" align="center">
+      <AppText accessibilityLiveRegion="polite" variant="bodyStrong" align="center">
         {summary ?? t('claims.coveredCosts.none')}
       </AppText>
       <Button label={t('common.done')} onPress={onClose} />

@@ -48,7 +48,7 @@ export function SubscriptionStatusCard({
       </AppText>
       <View style={styles.status}>
         <AppText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="captionStrong"
           tone={isActive ? 'success' : 'paid'}
           align="center">
