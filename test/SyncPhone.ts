@@ -99,5 +99,5 @@ export class SyncPhone {
 }
 
 export function throwNetworkError(): never {
-  throw new ApiError('network_error', 'The test cut the connection.');
+  throw new ApiError('network_error', 'The test injected a network error.');
 }

@@ -9,7 +9,7 @@ interface ValidationVectors {
   cases: { name: string; recordType: string; overrides: Fields; invalidField: string | null }[];
 }
 
-export interface ValidationCase<Type extends RecordType> {
+interface ValidationCase<Type extends RecordType> {
   name: string;
   record: RecordOf<Type>;
   invalidField: string | null;

@@ -2,7 +2,7 @@ import type { Clock } from '@services/AppServices';
 
 const DEFAULT_NOW = '2027-01-11T09:41:00+09:00';
 
-/** Stands still until a test moves it. */
+/** Changes only through `setNow` and `advance`. */
 export class FakeClock implements Clock {
   private now: number;
 

@@ -9,7 +9,7 @@ import { InMemoryServer } from '../server/InMemoryServer';
 import { SyncPhone } from '../SyncPhone';
 import { API_URL } from './environment';
 
-export interface Backend {
+interface Backend {
   name: string;
   network: Network;
   getSignInCode(email: string): Promise<string>;

@@ -5,7 +5,7 @@ import type { Clock } from '@services/AppServices';
 import { CoupleRecords } from './CoupleRecords';
 import { HttpError } from './HttpError';
 
-export interface CoupleRow extends Omit<Couple, 'members' | 'invite'> {
+interface CoupleRow extends Omit<Couple, 'members' | 'invite'> {
   records: CoupleRecords;
   openInvite: InviteRow | null;
 }

@@ -16,7 +16,7 @@ const SHARE_DIRECTORY = `${CachesDirectoryPath}/shared`;
 const FILE_RETENTION_MS = 10 * 60_000;
 
 /** Each share has its own subdirectory, whose name is its expiry time in epoch milliseconds. */
-async function scheduleLeftoverRemovals(): Promise<void> {
+async function scheduleExistingFileRemovals(): Promise<void> {
   await mkdir(SHARE_DIRECTORY);
   for (const name of await readdir(SHARE_DIRECTORY)) {
     scheduleRemoval(Number(name));
@@ -48,7 +48,7 @@ async function shareFile({ fileName, mimeType, content }: SharedFile): Promise<v
 
 export function createSharing(): Sharing {
   // Covers files whose timer ended with the previous process.
-  void scheduleLeftoverRemovals();
+  void scheduleExistingFileRemovals();
   return {
     async shareText(text) {
       await TextShare.share({ message: text });
