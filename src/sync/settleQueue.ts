@@ -40,11 +40,11 @@ export function settleQueue(
   };
 }
 
-/** Whether the mutation logs a dose with the state that it already has, so that losing it is no loss. */
+/** Whether the stored log already has the mutation's state and dose, so that nothing is lost. */
 function isRedundantLog({ change }: QueuedMutation, confirmed: RecordSource): boolean {
-  return (
-    change.operation === 'create' &&
-    change.recordType === 'doseLog' &&
-    change.fields.state === confirmed.getRecord('doseLog', change.id)?.state
-  );
+  if (change.operation !== 'create' || change.recordType !== 'doseLog') {
+    return false;
+  }
+  const storedLog = confirmed.getRecord('doseLog', change.id);
+  return change.fields.state === storedLog?.state && change.fields.dose === storedLog.dose;
 }

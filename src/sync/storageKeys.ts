@@ -3,8 +3,9 @@ import type { KeyValueStorage } from '@services/AppServices';
 const ACCOUNT_KEY_PREFIX = 'account:';
 
 export const ACCOUNT_STATE_KEY = `${ACCOUNT_KEY_PREFIX}state`;
+export const SEEN_CONFLICTS_KEY = `${ACCOUNT_KEY_PREFIX}seenScheduleConflicts`;
 
-// With the state key these add up to 981 keys, so one batch (under 999 keys) holds them all.
+// With the two keys above these add up to 982 keys, so one batch (under 999 keys) holds them all.
 export const RECORD_GROUPS = { keyPrefix: `${ACCOUNT_KEY_PREFIX}records:`, maxGroupCount: 800 };
 export const QUEUE_GROUPS = { keyPrefix: `${ACCOUNT_KEY_PREFIX}queue:`, maxGroupCount: 90 };
 export const REJECTED_GROUPS = { keyPrefix: `${ACCOUNT_KEY_PREFIX}rejected:`, maxGroupCount: 90 };

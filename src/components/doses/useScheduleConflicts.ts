@@ -5,9 +5,7 @@ import { useServices } from '@context/ServicesContext';
 import { listScheduleConflicts, type ScheduleConflict } from '@domain/doses/scheduleConflicts';
 import { useRecords } from '@hooks/queries/useRecords';
 import { useNow } from '@hooks/useNow';
-
-/** Holds one conflict id a line. */
-const STORAGE_KEY = 'seenScheduleConflicts:v1';
+import { SEEN_CONFLICTS_KEY } from '@sync/storageKeys';
 
 interface ScheduleConflictsResult {
   /** Those that have not been opened on this phone. */
@@ -28,13 +26,14 @@ export function useScheduleConflicts(): ScheduleConflictsResult {
 
   const { data: seenIds, isPending } = useQuery({
     queryKey: queryKeys.seenScheduleConflicts,
-    queryFn: async () => (await storage.getMany([STORAGE_KEY]))[STORAGE_KEY]?.split('\n') ?? [],
+    queryFn: async () =>
+      (await storage.getMany([SEEN_CONFLICTS_KEY]))[SEEN_CONFLICTS_KEY]?.split('\n') ?? [],
     enabled: conflicts.length > 0,
   });
   const { mutate: markAsSeen } = useMutation({
     mutationFn: (conflictId: string) => {
       const currentIds = conflicts.map(({ id }) => id).filter((id) => seenIds?.includes(id));
-      return storage.setMany({ [STORAGE_KEY]: [...currentIds, conflictId].join('\n') });
+      return storage.setMany({ [SEEN_CONFLICTS_KEY]: [...currentIds, conflictId].join('\n') });
     },
     onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.seenScheduleConflicts }),
   });
