@@ -30,7 +30,7 @@ export function CalendarScreen(): ReactNode {
     () => allItems.filter(({ date }) => date >= startDate && date <= endDate),
     [allItems, startDate, endDate],
   );
-  const daysByDate = useMemo(
+  const days = useMemo(
     () => buildMonthDays({ range: { startDate, endDate }, currentDate, items, doses }, t),
     [currentDate, doses, endDate, items, startDate, t],
   );
@@ -62,7 +62,7 @@ export function CalendarScreen(): ReactNode {
       <MonthCard
         selectedDate={selectedDate}
         currentDate={currentDate}
-        daysByDate={daysByDate}
+        days={days}
         onSelectDate={setUserSelectedDate}
       />
       <DayAgenda {...deferredAgendaProps} />

@@ -3,7 +3,7 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { MAX_DATE, MIN_DATE, parseDate, toDateString } from '@domain/dates';
 import type { DateRange } from '@domain/doses/expandSchedules';
 
-export function getMonthStart(date: string): string {
+function getMonthStart(date: string): string {
   return `${date.slice(0, 7)}-01`;
 }
 

@@ -1,8 +1,7 @@
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import type { TFunction } from 'i18next';
 import type { CalendarItem, EventKind } from '@domain/calendar';
 import { groupBy } from '@domain/collections';
-import { parseDate, toDateString } from '@domain/dates';
+import { addDaysToDate, countDaysBetween, parseDate } from '@domain/dates';
 import type { DateRange } from '@domain/doses/expandSchedules';
 import { formatDate } from '@i18n/format';
 
@@ -41,27 +40,48 @@ interface MonthContents {
   doses: readonly { date: string }[];
 }
 
-/** Maps each date of `range` to what its cell shows. */
+const WEEK_LENGTH = 7;
+const DOSE_MARKER: DayMarker = { kind: 'medication', isExpected: false };
+
+/** What the cell of each date of `range` shows. */
 export function buildMonthDays(
   { range, currentDate, items, doses }: MonthContents,
   t: TFunction,
-): Map<string, MonthDay> {
-  const doseEntries = doses.map(
-    ({ date }) => ({ date, kind: 'medication', isExpected: false }) as const,
-  );
-  const entriesByDate = groupBy([...items, ...doseEntries], (entry) => entry.date);
-  const interval = { start: parseDate(range.startDate), end: parseDate(range.endDate) };
+): MonthDay[] {
+  const itemsByDate = groupBy(items, (item) => item.date);
+  const doseDates = new Set(doses.map((dose) => dose.date));
+  const kindLabels = new Map(MARKER_KINDS.map((kind) => [kind, t(`calendar.kinds.${kind}`)]));
+  const dayCount = countDaysBetween(range.startDate, range.endDate) + 1;
 
-  const days = eachDayOfInterval(interval)
-    .map(toDateString)
-    .map((date): MonthDay => {
-      const isToday = date === currentDate;
-      const markers = listMarkers(entriesByDate.get(date) ?? []);
-      const markerLabels = markers.map((marker) => getMarkerLabel(marker, t));
-      const labels = [formatDate(date, 'long'), isToday && t('common.today'), ...markerLabels];
-      return { date, isToday, markers, label: labels.filter(Boolean).join(', ') };
-    });
-  return new Map(days.map((day) => [day.date, day]));
+  return Array.from({ length: dayCount }, (_, index) => {
+    const date = addDaysToDate(range.startDate, index);
+    const isToday = date === currentDate;
+    const markers = listMarkers([
+      ...(itemsByDate.get(date) ?? []),
+      ...(doseDates.has(date) ? [DOSE_MARKER] : []),
+    ]);
+    const markerLabels = markers.map(({ kind, isExpected }) =>
+      isExpected
+        ? t('calendar.expectedKind', { kind: t(`calendar.kinds.${kind}`) })
+        : kindLabels.get(kind),
+    );
+    const labels = [formatDate(date, 'long'), isToday && t('common.today'), ...markerLabels];
+    return { date, isToday, markers, label: labels.filter(Boolean).join(', ') };
+  });
+}
+
+/** Weeks from Sunday to Saturday. A weekday outside `days` is undefined. */
+export function splitIntoWeeks<Day extends { date: string }>(
+  days: readonly Day[],
+): (Day | undefined)[][] {
+  const firstWeekday = days[0] ? parseDate(days[0].date).getDay() : 0;
+  const weekCount = Math.ceil((firstWeekday + days.length) / WEEK_LENGTH);
+  return Array.from({ length: weekCount }, (_, weekIndex) =>
+    Array.from(
+      { length: WEEK_LENGTH },
+      (_, weekday) => days[weekIndex * WEEK_LENGTH + weekday - firstWeekday],
+    ),
+  );
 }
 
 function listMarkers(entries: readonly DayMarker[]): DayMarker[] {
@@ -70,9 +90,4 @@ function listMarkers(entries: readonly DayMarker[]): DayMarker[] {
     const kindEntries = entriesByKind.get(kind);
     return kindEntries ? { kind, isExpected: kindEntries.every((entry) => entry.isExpected) } : [];
   });
-}
-
-function getMarkerLabel({ kind, isExpected }: DayMarker, t: TFunction): string {
-  const label = t(`calendar.kinds.${kind}`);
-  return isExpected ? t('calendar.expectedKind', { kind: label }) : label;
 }

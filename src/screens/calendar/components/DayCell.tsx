@@ -1,53 +1,27 @@
-import { createContext, memo, type ReactNode } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
-import type { DateData } from 'react-native-calendars';
 import { Dot } from '@components/ui/Dot';
 import { Touchable } from '@components/ui/Touchable';
-import { useRequiredContext } from '@context/useRequiredContext';
 import { createStylesHook } from '@theme/createStylesHook';
 import { radius, typography } from '@theme/tokens';
 import { useTheme } from '@theme/useTheme';
 import type { MonthDay } from '../monthDays';
 import { getKindTone } from '../eventAppearance';
 
-export interface MonthState {
-  selectedDate: string;
-  daysByDate: ReadonlyMap<string, MonthDay>;
-  onSelectDate: (date: string) => void;
-}
-
-/** The library passes a day only the marking fields that it defines, so days read this instead. */
-export const MonthContext = createContext<MonthState | null>(null);
-MonthContext.displayName = 'MonthContext';
-
-export function DayCell({ date }: { date?: DateData }): ReactNode {
-  const { selectedDate, daysByDate, onSelectDate } = useRequiredContext(MonthContext);
-  return (
-    <DayButton
-      day={date && daysByDate.get(date.dateString)}
-      isSelected={date?.dateString === selectedDate}
-      onSelectDate={onSelectDate}
-    />
-  );
-}
-
-interface DayButtonProps {
-  /** Undefined for one render after the month changes, until the library follows. */
-  day: MonthDay | undefined;
+interface DayCellProps {
+  day: MonthDay;
   isSelected: boolean;
   onSelectDate: (date: string) => void;
 }
 
-const DayButton = memo(function DayButton({
+export const DayCell = memo(function DayCell({
   day,
   isSelected,
   onSelectDate,
-}: DayButtonProps): ReactNode {
+}: DayCellProps): ReactNode {
   const { tones } = useTheme();
   const styles = useStyles();
-  if (!day) {
-    return null;
-  }
   const { date, label, isToday, markers } = day;
   const expectedMarker = markers.find((marker) => marker.isExpected);
   const ringColor = expectedMarker && tones[getKindTone(expectedMarker.kind)].accent;
@@ -79,20 +53,10 @@ const DayButton = memo(function DayButton({
       </View>
     </Touchable>
   );
-}, canSkipRender);
-
-/** Skipping the render without a `day` keeps the views mounted for the next month to reuse. */
-function canSkipRender(previous: DayButtonProps, next: DayButtonProps): boolean {
-  return (
-    next.day === undefined ||
-    (next.day === previous.day &&
-      next.isSelected === previous.isSelected &&
-      next.onSelectDate === previous.onSelectDate)
-  );
-}
+}, isEqual);
 
 const useStyles = createStylesHook(({ colors }) => ({
-  cell: { alignSelf: 'stretch', minHeight: 46, alignItems: 'center', gap: 3, paddingTop: 3 },
+  cell: { flex: 1, minHeight: 46, alignItems: 'center', gap: 3, paddingTop: 3 },
   circle: {
     width: 32,
     height: 32,

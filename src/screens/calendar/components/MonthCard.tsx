@@ -1,43 +1,36 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { AppText } from '@components/ui/AppText';
 import { Card } from '@components/ui/Card';
 import { IconButton } from '@components/ui/IconButton';
 import { HStack } from '@components/ui/Stack';
-import { useLanguage } from '@hooks/useLanguage';
 import { formatDate } from '@i18n/format';
 import { spacing } from '@theme/tokens';
-import { getDateInOtherMonth, getMonthStart } from '../calendarDates';
-import { setCalendarLanguage } from '../calendarLocale';
+import { getDateInOtherMonth } from '../calendarDates';
 import { CalendarLegend } from './CalendarLegend';
-import { DayCell, MonthContext, type MonthState } from './DayCell';
+import { MonthGrid, type MonthGridProps } from './MonthGrid';
 
-/** The card and the day cells supply every colour. */
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 const SWIPE_ACTIVATION_DISTANCE = 16;
 const MIN_SWIPE_DISTANCE = 32;
 
 export function MonthCard({
   currentDate,
-  ...monthState
-}: MonthState & { currentDate: string }): ReactNode {
+  ...gridProps
+}: MonthGridProps & { currentDate: string }): ReactNode {
   const { t } = useTranslation();
-  const { selectedDate, onSelectDate } = monthState;
-  const language = useLanguage();
-  const monthStart = getMonthStart(selectedDate);
-
-  useEffect(() => setCalendarLanguage(language), [language]);
+  const { selectedDate, onSelectDate } = gridProps;
 
   function changeMonth(monthCount: number): void {
-    onSelectDate(getDateInOtherMonth(selectedDate, monthCount, currentDate));
+    const date = getDateInOtherMonth(selectedDate, monthCount, currentDate);
+    onSelectDate(date);
+    AccessibilityInfo.announceForAccessibility(formatDate(date, 'month'));
   }
 
-  // The library's own swipe also claims vertical drags, which would stop the page from scrolling.
+  // A vertical drag fails the gesture, so that the page still scrolls.
   const swipeGesture = usePanGesture({
     activeOffsetX: [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE],
     failOffsetY: [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE],
@@ -57,13 +50,8 @@ export function MonthCard({
           accessibilityLabel={t('calendar.previousMonth')}
           onPress={() => changeMonth(-1)}
         />
-        <AppText
-          role="heading"
-
-          variant="heading"
-          align="center"
-          style={styles.fill}>
-          {formatDate(monthStart, 'month')}
+        <AppText role="heading" variant="heading" align="center" style={styles.fill}>
+          {formatDate(selectedDate, 'month')}
         </AppText>
         <IconButton
           icon={ChevronRight}
@@ -74,9 +62,7 @@ export function MonthCard({
       </HStack>
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <View collapsable={false}>
-          <MonthContext value={monthState}>
-            <MonthGrid monthStart={monthStart} />
-          </MonthContext>
+          <MonthGrid {...gridProps} />
         </View>
       </GestureDetector>
       <CalendarLegend />
@@ -84,46 +70,7 @@ export function MonthCard({
   );
 }
 
-const MonthGrid = memo(function MonthGrid({ monthStart }: { monthStart: string }): ReactNode {
-  // Despite its name, `initialDate` sets the month whenever it changes.
-  return (
-    <Calendar
-      initialDate={monthStart}
-      hideExtraDays
-      theme={CALENDAR_THEME}
-      style={styles.calendar}
-      customHeader={renderWeekdays}
-      dayComponent={DayCell}
-    />
-  );
-});
-
-function renderWeekdays(): ReactNode {
-  return <WeekdayHeader />;
-}
-
-const WeekdayHeader = memo(function WeekdayHeader(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <HStack aria-hidden style={styles.weekdays}>
-      {[...t('calendar.weekdayInitials')].map((initial, index) => (
-        <AppText
-          key={index}
-          variant="caption"
-          color="textTertiary"
-          align="center"
-          maxFontSizeMultiplier={1.3}
-          style={styles.fill}>
-          {initial}
-        </AppText>
-      ))}
-    </HStack>
-  );
-});
-
 const styles = StyleSheet.create({
   card: { gap: 0, padding: spacing.xs },
-  calendar: { paddingLeft: 0, paddingRight: 0 },
-  weekdays: { marginBottom: spacing.xs },
   fill: { flex: 1 },
 });
