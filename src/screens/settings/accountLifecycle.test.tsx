@@ -124,7 +124,9 @@ it('blocks the account deletion while "Unlink first" is pending', async () => {
   const app = await renderAppWithReminders('patient');
   // The unlink waits for the sync that precedes it, and that sync waits for storage.
   app.server.clock.advance(60_000);
-  jest.spyOn(app.services.storage, 'setMany').mockReturnValue(new Promise(() => {}));
+  let finishWrite = () => {};
+  const pendingWrite = new Promise<void>((resolve) => (finishWrite = resolve));
+  jest.spyOn(app.services.storage, 'setMany').mockReturnValue(pendingWrite);
   openScreen('Settings');
   await pressButton('Delete account');
 
@@ -134,6 +136,8 @@ it('blocks the account deletion while "Unlink first" is pending', async () => {
   await waitFor(() =>
     expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled(),
   );
+  // react-query polls a pending mutation without end, which would keep Jest from exiting.
+  await runAndFlush(finishWrite);
 });
 
 describe.each([
