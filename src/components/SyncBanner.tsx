@@ -4,7 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSyncStatus } from '@hooks/queries/useSyncStatus';
+import { usePendingCount, useSyncStatus } from '@hooks/queries/useSyncStatus';
 import { spacing } from '@theme/tokens';
 import { Notice } from './ui/Notice';
 import { VStack } from './ui/Stack';
@@ -13,7 +13,7 @@ export function SyncBanner(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const route = useRoute();
-  const { isOnline, hasFailed, pendingCount, rejectedCount } = useSyncStatus();
+  const { isOnline, hasFailed, rejectedCount } = useSyncStatus();
   const showsRejected = rejectedCount > 0 && route.name !== 'UnsavedChanges';
 
   if (isOnline && !hasFailed && !showsRejected) {
@@ -22,13 +22,7 @@ export function SyncBanner(): ReactNode {
   return (
     <VStack gap="sm" style={styles.banner}>
       {!isOnline && <Notice tone="warning" icon={CloudOff} message={t('common.sync.offline')} />}
-      {isOnline && hasFailed && (
-        <Notice
-          tone="warning"
-          icon={CloudAlert}
-          message={t(pendingCount > 0 ? 'common.sync.failed' : 'common.sync.unreachable')}
-        />
-      )}
+      {hasFailed && <FailureNotice />}
       {showsRejected && (
         <Notice
           tone="error"
@@ -39,6 +33,12 @@ export function SyncBanner(): ReactNode {
       )}
     </VStack>
   );
+}
+
+function FailureNotice(): ReactNode {
+  const { t } = useTranslation();
+  const messageKey = usePendingCount() > 0 ? 'common.sync.failed' : 'common.sync.unreachable';
+  return <Notice tone="warning" icon={CloudAlert} message={t(messageKey)} />;
 }
 
 const styles = StyleSheet.create({

@@ -15,11 +15,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false, lazy: false }}
-      screenLayout={({ route, navigation, children }) => (
-        <TabScene routeKey={route.key} navigation={navigation}>
-          {children}
-        </TabScene>
-      )}
+      screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}>
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Calendar" component={CalendarScreen} />

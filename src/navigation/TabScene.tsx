@@ -1,32 +1,34 @@
-import { useIsFocused, type NavigationState } from '@react-navigation/native';
+import { useNavigationState } from '@react-navigation/native';
 import {
-  useCallback,
   useDeferredValue,
+  useLayoutEffect,
   useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { VisibilityContext } from '@context/VisibilityContext';
-
-interface TabSceneProps extends PropsWithChildren {
-  routeKey: string;
-  navigation: { getState: () => NavigationState };
-}
+import { RenderQueue, RenderQueueContext } from '@context/RenderQueue';
 
 /**
- * Mounts a tab that is not selected in a background render, which any tap interrupts. The launch
- * does not wait for it, and the tab is ready by the time that it is first opened.
+ * Mounts and updates a tab that is not selected in background renders, which any tap interrupts.
+ * The launch and a save do not wait for the tab, and it is ready when the user opens it.
  */
-export function TabScene({ routeKey, navigation, children }: TabSceneProps): ReactNode {
-  const isSelected = useCallback(() => {
-    const { routes, index } = navigation.getState();
-    return routes[index]?.key === routeKey;
-  }, [navigation, routeKey]);
-  const isFocused = useIsFocused();
-  const isBackgroundRender = useDeferredValue(true, false);
-  const [isMounted, setIsMounted] = useState(false);
-  if (!isMounted && (isBackgroundRender || isFocused)) {
+export function TabScene({
+  routeKey,
+  children,
+}: PropsWithChildren<{ routeKey: string }>): ReactNode {
+  // Unlike focus, the selection lasts under an editor, whose save must show as soon as it closes.
+  const isSelected = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
+  const hasBackgroundRendered = useDeferredValue(true, false);
+  const [renderQueue] = useState(() => new RenderQueue());
+  const [isMounted, setIsMounted] = useState(isSelected);
+  if (!isMounted && (hasBackgroundRendered || isSelected)) {
     setIsMounted(true);
   }
-  return isMounted && <VisibilityContext value={isSelected}>{children}</VisibilityContext>;
+
+  useLayoutEffect(() => {
+    renderQueue.setHidden(!isSelected);
+    return () => renderQueue.setHidden(false);
+  }, [isSelected, renderQueue]);
+
+  return isMounted && <RenderQueueContext value={renderQueue}>{children}</RenderQueueContext>;
 }

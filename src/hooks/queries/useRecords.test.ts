@@ -4,7 +4,7 @@ import { buildCost, buildCycle, toCreateChange } from '@test/factories';
 import { renderAccountHook } from '@test/renderAccountHook';
 import { useRecord, useRecords } from './useRecords';
 import { useSaveChanges } from './useSaveChanges';
-import { useIsUnsent, useSyncNow, useSyncStatus } from './useSyncStatus';
+import { useIsUnsent, usePendingCount, useSyncNow, useSyncStatus } from './useSyncStatus';
 
 async function arrangePhone() {
   const { server, patient } = arrangeCouple([buildCycle({ id: 'cycle-1' }), buildCost()]);
@@ -58,6 +58,7 @@ test('an offline save is visible and unsent until the phone reconnects', async (
   const result = await renderAccountHook(services, () => ({
     cost: useRecord('cost', 'cost-2'),
     isUnsent: useIsUnsent('cost', 'cost-2'),
+    pendingCount: usePendingCount(),
     status: useSyncStatus(),
     saveChanges: useSaveChanges(),
   }));
@@ -68,7 +69,8 @@ test('an offline save is visible and unsent until the phone reconnects', async (
   expect(result.current).toMatchObject({
     cost: { id: 'cost-2', updatedBy: user.id },
     isUnsent: true,
-    status: { isOnline: false, hasFailed: false, pendingCount: 1, rejectedCount: 0 },
+    status: { isOnline: false, hasFailed: false, rejectedCount: 0 },
+    pendingCount: 1,
   });
   act(() => services.connectivity.setOnline(true));
   await waitFor(() => expect(result.current.isUnsent).toBe(false));

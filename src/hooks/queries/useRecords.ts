@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { startTransition, useCallback, useContext, useEffect, useReducer } from 'react';
+import { useCallback, useContext, useEffect, useReducer } from 'react';
 import { queryKeys } from '@api/queryKeys';
 import { useAccountConnection } from '@context/AccountContext';
-import { VisibilityContext } from '@context/VisibilityContext';
+import { RenderQueueContext } from '@context/RenderQueue';
 import type { RecordOf, RecordsGetter, RecordType } from '@domain/records';
 
 /** The array and each record keep their identity until they change. The order is unspecified. */
@@ -32,7 +32,7 @@ function useRecordsQuery<Type extends RecordType, Selection>(
   select: (records: readonly RecordOf<Type>[]) => Selection,
 ): Selection {
   const { store } = useAccountConnection();
-  const isVisible = useContext(VisibilityContext);
+  const renderQueue = useContext(RenderQueueContext);
   const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   const { data } = useQuery({
     queryKey: queryKeys.records(recordType),
@@ -41,19 +41,18 @@ function useRecordsQuery<Type extends RecordType, Selection>(
     staleTime: 'static',
     structuralSharing: false,
     select,
-    notifyOnChangeProps: () => (isVisible() ? ['data'] : []),
+    notifyOnChangeProps: () => (renderQueue.isHidden ? [] : ['data']),
   });
 
-  // A query's own notification always renders urgently. A hidden tab renders in a transition
-  // instead, so that a save waits only for the screen that the user sees.
+  // A query's own notification always renders urgently, which a hidden tab must not.
   useEffect(
     () =>
       store.subscribe(() => {
-        if (!isVisible() && select(store.getRecords(recordType)) !== data) {
-          startTransition(requestRender);
+        if (renderQueue.isHidden && select(store.getRecords(recordType)) !== data) {
+          renderQueue.enqueue(requestRender);
         }
       }),
-    [data, isVisible, recordType, select, store],
+    [data, recordType, renderQueue, select, store],
   );
   return data;
 }

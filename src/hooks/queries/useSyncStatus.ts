@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useAccountConnection } from '@context/AccountContext';
 import type { RecordType } from '@domain/records';
@@ -8,23 +8,24 @@ export interface SyncStatus {
   isOnline: boolean;
   /** The last attempt failed while the device was online. */
   hasFailed: boolean;
-  pendingCount: number;
   rejectedCount: number;
 }
 
 export function useSyncStatus(): SyncStatus {
-  const { store, scheduler } = useAccountConnection();
+  const { scheduler } = useAccountConnection();
   const isOnline = useStore(scheduler.status, (status) => status.isOnline);
   const hasFailed = useStore(
     scheduler.status,
     (status) => status.isOnline && status.lastFailure === 'online',
   );
-  const pendingCount = useSyncExternalStore(store.subscribe, () => store.queue.getPending().length);
   const rejectedCount = useRejectedMutations().length;
-  return useMemo(
-    () => ({ isOnline, hasFailed, pendingCount, rejectedCount }),
-    [isOnline, hasFailed, pendingCount, rejectedCount],
-  );
+  return { isOnline, hasFailed, rejectedCount };
+}
+
+/** Changes twice on every save, so it is no part of the status that every screen reads. */
+export function usePendingCount(): number {
+  const { store } = useAccountConnection();
+  return useSyncExternalStore(store.subscribe, () => store.queue.getPending().length);
 }
 
 export function useIsUnsent(recordType: RecordType, id: string): boolean {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@context/ConfirmProvider';
 import { useSignOut } from '@hooks/queries/useSession';
-import { useSyncStatus } from '@hooks/queries/useSyncStatus';
+import { usePendingCount, useSyncStatus } from '@hooks/queries/useSyncStatus';
 import { useShowError } from '@hooks/useShowError';
 
 /** Returns a function that warns of changes that exist only on this phone, and signs out. */
@@ -10,8 +10,7 @@ export function useSignOutAction(): () => Promise<void> {
   const confirm = useConfirm();
   const showError = useShowError();
   const signOut = useSignOut();
-  const { pendingCount, rejectedCount } = useSyncStatus();
-  const count = pendingCount + rejectedCount;
+  const count = usePendingCount() + useSyncStatus().rejectedCount;
 
   return async () => {
     const isConfirmed = await confirm({

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@components/ui/AppText';
@@ -26,7 +27,11 @@ interface TimelineRowProps {
   cycleDay: number | null;
 }
 
-export function TimelineRow({ item, currentDate, cycleDay }: TimelineRowProps): ReactNode {
+export const TimelineRow = memo(function TimelineRow({
+  item,
+  currentDate,
+  cycleDay,
+}: TimelineRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const partner = usePartner();
@@ -77,7 +82,7 @@ export function TimelineRow({ item, currentDate, cycleDay }: TimelineRowProps): 
       </Touchable>
     </HStack>
   );
-}
+}, isEqual);
 
 function DayLabel({ cycleDay, isToday }: { cycleDay: number; isToday: boolean }): ReactNode {
   const { t } = useTranslation();
