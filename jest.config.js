@@ -20,6 +20,8 @@ const sharedConfig = {
 
 module.exports = {
   testTimeout: 60_000,
+  // Also makes Jest use a worker on a two-core machine, so that a leftover timer cannot block exit.
+  workerIdleMemoryLimit: '2GB',
   projects: [
     { ...sharedConfig, displayName: 'ios' },
     {
